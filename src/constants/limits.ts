@@ -1,0 +1,12 @@
+export const KIB = 1024;
+export const MIB = 1024 * KIB;
+export const GIB = 1024 * MIB;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const MAX_DOWNLOAD_BYTES = 2 * GIB;
+/** What must stay free on top of a file's own size. */
+export const SPARE_BYTES = 50 * MIB;
