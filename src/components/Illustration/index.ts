@@ -1,0 +1,2 @@
+export { Illustration } from './Illustration';
+export type { IllustrationName } from './drawings';
