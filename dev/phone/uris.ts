@@ -1,0 +1,28 @@
+const DOCUMENTS = 'content://com.android.externalstorage.documents';
+const VOLUME = 'primary:';
+const DOCUMENT_URI = new RegExp(`^${DOCUMENTS}(?:/tree/([^/]+))?(?:/document/([^/]+))?$`);
+
+export const MEDIA_STORE = 'content://media/external';
+
+const idOf = (path: string) => encodeURIComponent(VOLUME + path);
+
+function pathOf(id: string | undefined): string | null {
+  try {
+    const decoded = decodeURIComponent(id ?? '');
+    const plain = decoded.startsWith(VOLUME) && !decoded.split(/[:/\\]/).includes('..');
+    return plain ? decoded.slice(VOLUME.length) : null;
+  } catch {
+    return null;
+  }
+}
+
+/** What the picker gives for a folder. Paths count from the root of the phone's storage. */
+export const treeUriOf = (folder: string) => `${DOCUMENTS}/tree/${idOf(folder)}`;
+
+export const documentUriOf = (folder: string, name: string) =>
+  `${treeUriOf(folder)}/document/${idOf(`${folder}/${name}`)}`;
+
+export function parseDocumentUri(uri: string): { tree: string | null; document: string | null } {
+  const [, tree, document] = DOCUMENT_URI.exec(uri) ?? [];
+  return { tree: pathOf(tree), document: pathOf(document) };
+}
