@@ -11,7 +11,7 @@ export function Logo({ size }: { size: number }) {
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Defs>
-          <LinearGradient id={`${id}glow`} x1="0.4" y1="0" x2="0.6" y2="0.75">
+          <LinearGradient id={`${id}glow`} x1="0" y1="0" x2="0" y2="0.75">
             <Stop offset="0" stopColor={AMBER.light} />
             <Stop offset="1" stopColor={AMBER.body} />
           </LinearGradient>
