@@ -36,7 +36,11 @@ const DEVICE_LIBRARIES = [
 
 const inSrc = (names) => names.map((name) => `./src/${name}`);
 const deviceOnly = { group: DEVICE_LIBRARIES, message: 'Reach the device through a port.' };
-const noReact = { regex: '^react(-native)?$', message: 'This layer is plain TypeScript.' };
+const noReact = {
+  regex: '^react(-native)?$',
+  allowTypeImports: true,
+  message: 'This layer is plain TypeScript.',
+};
 
 const zones = [
   ...LAYERS.slice(1).map((row, index) => ({

@@ -2,6 +2,7 @@ import { PALETTES, type Palette } from './palettes';
 
 export * from './palettes';
 export * from './scales';
+export * from './shapes';
 
 export interface Look {
   scheme: 'light' | 'dark';

@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Icon, type IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Label } from '@/components/Label';
+import { useDirection } from '@/hooks/language';
+import { useLook } from '@/hooks/theme';
+import { useStyleSheet } from './styles';
+
+interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  /** The name for screen readers. */
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  icon?: IconName;
+  error?: string | null;
+  erasable?: boolean;
+  trailing?: ReactNode;
+}
+
+export function Field({ label, icon, error, erasable, trailing, ...input }: FieldProps) {
+  const { t } = useTranslation();
+  const styles = useStyleSheet();
+  const { colors } = useLook();
+  const direction = useDirection();
+  const [focused, setFocused] = useState(false);
+
+  return (
+    <View style={styles.field}>
+      <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
+        {icon && <Icon name={icon} size={20} tone={focused ? 'accentInk' : 'inkSoft'} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          autoComplete="off"
+          placeholderTextColor={colors.inkSoft}
+          cursorColor={colors.accentInk}
+          {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.input, !input.value && { writingDirection: direction }]}
+        />
+        {erasable && input.value !== '' && (
+          <IconButton
+            icon="close"
+            color={colors.inkSoft}
+            label={t('common.clearText')}
+            onPress={() => input.onChangeText('')}
+          />
+        )}
+        {trailing}
+      </View>
+      {error ? (
+        <Label role="alert" aria-live="polite" variant="small" tone="bad">
+          {error}
+        </Label>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { Field } from '@/components/Field';
+import { Label } from '@/components/Label';
+import type { PromptRequest } from '@/models/overlay';
+import { Dialog } from './Dialog';
+import { useStyleSheet } from './styles';
+
+interface PromptProps extends PromptRequest {
+  onClosed(text?: string): void;
+}
+
+export function Prompt({
+  label,
+  initial,
+  suffix,
+  validate,
+  submit,
+  onClosed,
+  ...dialog
+}: PromptProps) {
+  const styles = useStyleSheet();
+  const [text, setText] = useState(initial);
+  const [error, setError] = useState<string | null>(null);
+  const [busy, setBusy] = useState(false);
+
+  function type(typed: string) {
+    setText(typed);
+    setError(validate(typed));
+  }
+
+  async function accept() {
+    if (busy) return;
+    setBusy(true);
+    const problem = validate(text) ?? (await submit?.(text)) ?? null;
+    setBusy(false);
+    setError(problem);
+    if (problem === null) onClosed(text);
+  }
+
+  return (
+    <Dialog {...dialog} busy={busy} onAccept={accept} onDismiss={() => onClosed()}>
+      <Field
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        submitBehavior="submit"
+        label={label}
+        placeholder={label}
+        value={text}
+        error={error}
+        onChangeText={type}
+        onSubmitEditing={accept}
+        trailing={
+          suffix ? (
+            <Label tone="inkSoft" style={styles.suffix}>
+              {suffix}
+            </Label>
+          ) : null
+        }
+      />
+    </Dialog>
+  );
+}

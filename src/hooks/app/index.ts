@@ -1,0 +1,4 @@
+export * from './useApp';
+export * from './useBack';
+export * from './useNow';
+export * from './useStartup';

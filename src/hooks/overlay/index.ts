@@ -1,0 +1,3 @@
+export * from './useDialogs';
+export * from './useDock';
+export * from './useToast';

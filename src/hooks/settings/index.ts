@@ -1,0 +1,3 @@
+export * from './useChosenLook';
+export * from './useFinishConsent';
+export * from './useSetting';

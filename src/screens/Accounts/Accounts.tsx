@@ -1,0 +1,9 @@
+import { Screen, TopBar } from '@/components/Screen';
+
+export function AccountsScreen() {
+  return (
+    <Screen>
+      <TopBar title="Accounts" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, TopBar } from '@/components/Screen';
+
+export function HelpScreen() {
+  return (
+    <Screen>
+      <TopBar title="Help" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, TopBar } from '@/components/Screen';
+
+export function LinkScreen() {
+  return (
+    <Screen>
+      <TopBar title="Link" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, TopBar } from '@/components/Screen';
+
+export function StatusesScreen() {
+  return (
+    <Screen>
+      <TopBar title="Statuses" />
+    </Screen>
+  );
+}
