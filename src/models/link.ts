@@ -3,8 +3,10 @@ import type { Platform, Source } from './media';
 /** Why a link cannot be downloaded. Each has its own message. */
 export const LINK_PROBLEMS = [
   'no-link',
+  'text-too-long',
   'not-https',
   'no-host',
+  'bad-address',
   'too-long',
   'has-credentials',
   'non-ascii-host',
@@ -40,16 +42,23 @@ export interface RemoteFile {
   validator: string | null;
 }
 
-export type Probe =
-  | { kind: 'direct'; file: RemoteFile }
-  | { kind: Platform; url: string }
-  | {
-      kind: 'invalid';
-      problem: LinkProblem;
-      mime?: string;
-      status?: number;
-      retryAfterMs?: number;
-    };
+export interface PlatformLink {
+  kind: Platform;
+  url: string;
+}
+
+export interface InvalidLink {
+  kind: 'invalid';
+  problem: LinkProblem;
+  /** Set with `unsupported-type`, and empty when the server named none. */
+  mime?: string;
+  status?: number;
+  retryAfterMs?: number;
+}
+
+export const invalidLink = (problem: LinkProblem): InvalidLink => ({ kind: 'invalid', problem });
+
+export type Probe = { kind: 'direct'; file: RemoteFile } | PlatformLink | InvalidLink;
 
 /** A checked link, ready for the queue. */
 export interface DownloadOffer {

@@ -1,0 +1,75 @@
+import { parse as parseContentRange } from 'content-range';
+import { MAX_DOWNLOAD_BYTES, SECOND_MS } from '@/constants/limits';
+import type { HttpAnswer } from '@/ports';
+import { invalidLink, type LinkProblem, type Probe } from './link';
+import { nameOfLink } from './linkName';
+import { essenceOf, mediaTypeOfMime } from './mediaType';
+
+const PAGE_TYPES = ['text/html', 'application/xhtml+xml'];
+
+const STATUS_PROBLEMS = new Map<number, LinkProblem>([
+  [204, 'empty-file'],
+  [401, 'sign-in-required'],
+  [403, 'forbidden'],
+  [404, 'not-found'],
+  [408, 'server-busy'],
+  [410, 'not-found'],
+  [429, 'server-busy'],
+  [503, 'server-busy'],
+]);
+
+/** For a status that brought no file. */
+export function problemOfStatus(status: number): LinkProblem {
+  return STATUS_PROBLEMS.get(status) ?? (status >= 500 ? 'server-error' : 'refused');
+}
+
+/** What the headers at the end of a link's redirects say about the file. */
+export function readAnswer(finalUrl: string, answer: HttpAnswer, now: number): Probe {
+  const { status, headers } = answer;
+  if (![200, 203, 206].includes(status)) {
+    return { ...invalidLink(problemOfStatus(status)), status, retryAfterMs: waitOf(answer, now) };
+  }
+
+  const mime = essenceOf(headers['content-type'] ?? '');
+  if (PAGE_TYPES.includes(mime)) return invalidLink('web-page');
+  const type = mediaTypeOfMime(mime);
+  if (!type) return { ...invalidLink('unsupported-type'), mime };
+
+  const size = sizeOf(answer);
+  if (size === 0) return invalidLink('empty-file');
+  if (size !== null && size > MAX_DOWNLOAD_BYTES) return invalidLink('too-large');
+
+  const file = {
+    finalUrl,
+    fileName: nameOfLink(finalUrl, headers['content-disposition'], type),
+    mime: type.mime,
+    size,
+    // Many servers leave Accept-Ranges off a 206, which is proof enough.
+    resumable: status === 206 || /\bbytes\b/i.test(headers['accept-ranges'] ?? ''),
+    validator: validatorOf(answer),
+  };
+  return { kind: 'direct', file };
+}
+
+/** The whole file's size, which on a 206 is not the length of the body. */
+export function sizeOf({ status, headers }: HttpAnswer): number | null {
+  if (status === 206) return parseContentRange(headers['content-range'] ?? '')?.size ?? null;
+  if (headers['transfer-encoding'] !== undefined) return null;
+  // A proxy can repeat the header, and the copies arrive joined by commas.
+  const length = /^(\d+)(?:\s*,\s*\1)*$/.exec(headers['content-length']?.trim() ?? '')?.[1];
+  return length === undefined ? null : Number(length);
+}
+
+export function validatorOf({ headers }: HttpAnswer): string | null {
+  const { etag } = headers;
+  return etag && !etag.startsWith('W/') ? etag : (headers['last-modified'] ?? null);
+}
+
+/** Retry-After is seconds or a date. A date is read by the server's own clock where it gave one. */
+function waitOf({ headers }: HttpAnswer, now: number): number | undefined {
+  const value = headers['retry-after']?.trim() ?? '';
+  const wait = /^\d+(?:\.\d+)?$/.test(value)
+    ? Number(value) * SECOND_MS
+    : Date.parse(value) - (Date.parse(headers.date ?? '') || now);
+  return wait >= 0 ? wait : undefined;
+}

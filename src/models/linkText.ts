@@ -1,0 +1,90 @@
+import { find } from 'linkifyjs';
+import { invalidLink } from './link';
+import { addressOf, type LinkAddress } from './linkAddress';
+import { mediaExtensionsIn } from './linkName';
+import { mediaTypeOfName } from './mediaType';
+
+export const MAX_LINK_LENGTH = 2048;
+export const MAX_TEXT_LENGTH = 20_000;
+
+// Soft hyphens, zero-width spaces and direction marks, which copying picks up unseen.
+const INVISIBLE = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// Joiners are part of Persian and Indic spelling, so they only go where no such letter leads.
+const STRAY_JOINERS = /(^|[\s -~])[\u200c\u200d]+/g;
+// Guillemets and curly quotes; Arabic, Indic, CJK and full-width punctuation; symbols and emoji.
+const PROSE_MARK =
+  /[«»،؛؟۔।॥\u2014-\u2027\u2039\u203a\u2190-\u2bff\u3001\u3002\u3008-\u301f！（），．：；？［］\ud83c-\ud83e]/;
+
+const HOSTLESS_SCHEME = /^\s*(?:data:\w+\/|(?:blob|javascript|magnet|mailto|tel):\S)/i;
+const WITH_SCHEME = /(?:https?|\b(?![a-z]{0,20}https?:)[a-z][a-z\d+-]{1,20}):\/\/[^\s<>"]*/gi;
+const BARE_IP = /(?:\b\d{1,3}(?:\.\d{1,3}){3}|\[[\da-f:]{2,39}\])(?::\d+)?\/[^\s<>"]*/gi;
+
+/** Finds the link in typed, pasted or shared text, and validates it without any request. */
+export function readLink(text: string): LinkAddress {
+  if (HOSTLESS_SCHEME.test(text)) return invalidLink('not-https');
+  if (text.length > MAX_TEXT_LENGTH) return invalidLink('text-too-long');
+
+  const link = findLink(text.replace(INVISIBLE, '').replace(STRAY_JOINERS, '$1').trim());
+  if (link === undefined) return invalidLink('no-link');
+  return [...link].length > MAX_LINK_LENGTH ? invalidLink('too-long') : addressOf(link);
+}
+
+function findLink(text: string): string | undefined {
+  if (isLinkWithSpaces(text)) return text;
+
+  const written = [...text.matchAll(WITH_SCHEME)].map((match) =>
+    withoutProse(match[0], { alone: match[0] === text, opener: text[match.index - 1] }),
+  );
+  const links = written.length > 0 ? written : linksWithNoScheme(text);
+  const secure = links.filter((link) => /^https:/i.test(link));
+  return secure.find((link) => endsAsMedia(link.replace(/[?#].*/, ''))) ?? secure[0] ?? links[0];
+}
+
+function linksWithNoScheme(text: string): string[] {
+  const named = find(text, 'url').map(({ start }) =>
+    text
+      .slice(start)
+      .split(/[\s<>"]/, 1)
+      .join(''),
+  );
+  return (
+    [...(text.match(BARE_IP) ?? []), ...named]
+      // `.mov` is a top-level domain too, but `clip.mov` is far more likely a file's name.
+      .filter((run) => run.includes('/') || !endsAsMedia(run))
+      .map((run) => {
+        const link = /^[a-z]+:\D/i.test(run) ? run : `https://${run}`;
+        return withoutProse(link, { alone: run === text });
+      })
+  );
+}
+
+/** An address bar shows `my%20trip.mp4` as `my trip.mp4`, and people copy what they see. */
+function isLinkWithSpaces(text: string): boolean {
+  const head = /^(https:\/\/[^\s/]+\/[^\s?#]*[^\s?#/]) [^\n:]+$/i.exec(text)?.[1];
+  return head !== undefined && mediaExtensionsIn(head).length === 0 && endsAsMedia(text);
+}
+
+/** Cuts off what the sentence around a link has left on its end. */
+function withoutProse(run: string, around: { alone: boolean; opener?: string }): string {
+  // A file's own name may hold any punctuation, so only what follows it is in doubt.
+  const name = run.slice(0, mediaExtensionsIn(run)[0]?.end ?? 0);
+  const rest = run.slice(name.length);
+  const tail = name && /^[^ -~]/.test(rest) ? '' : rest.split(PROSE_MARK, 1).join('');
+  const link = name + tail.replace(/(?:\]\(|[,;])https?:\/\/.*/i, '');
+
+  const found = find(link, 'url')[0];
+  const trimmed = found?.start === 0 ? found.value : link.replace(/[.,;:!?')\]]{1,8}$/, '');
+  const bare = withoutEmphasis(trimmed, around.opener);
+  // With no sentence around it, a closing `.` or `)` can be part of a signature.
+  return around.alone && !endsAsMedia(bare) ? link : bare;
+}
+
+/** Chat apps mark bold, italic, struck and code text with a pair of these. */
+function withoutEmphasis(link: string, opener = ''): string {
+  const closer = /[*_~`]{1,3}$/.exec(link)?.[0];
+  return opener && closer?.includes(opener) ? link.slice(0, -closer.length) : link;
+}
+
+function endsAsMedia(text: string): boolean {
+  return mediaTypeOfName(text) !== null;
+}

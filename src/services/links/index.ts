@@ -1,0 +1,1 @@
+export { createProbe, type ProbeLink, type ProbeOptions } from './probe';
