@@ -13,6 +13,8 @@ export function useDockClearance(): number {
 export function useHiddenDock(hidden: boolean): void {
   const navigation = useNavigation();
   useLayoutEffect(() => {
-    navigation.setOptions({ tabBarStyle: { display: hidden ? 'none' : 'flex' } });
+    if (!hidden) return;
+    navigation.setOptions({ tabBarStyle: { display: 'none' } });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
   }, [navigation, hidden]);
 }
