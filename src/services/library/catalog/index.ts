@@ -1,0 +1,73 @@
+import { foldName, freeName } from '@/models/fileName';
+import { isPresent, originNameOf, type SavedMedia } from '@/models/savedMedia';
+import { entryOf, type Entry } from './entry';
+import { createGroups } from './groups';
+import { createShelves } from './shelves';
+
+export type Catalog = ReturnType<typeof createCatalog>;
+
+/** Every record in memory, indexed so that no change or look-up has to walk them all. */
+export function createCatalog() {
+  const entries = new Map<string, Entry>();
+  const byHash = createGroups<SavedMedia>();
+  // These three hold only the records whose file is present.
+  const byName = createGroups<SavedMedia>();
+  const byOriginName = createGroups<SavedMedia>();
+  const shelves = createShelves();
+
+  function remove(id: string): void {
+    const entry = entries.get(id);
+    if (!entry) return;
+    const { media } = entry;
+    entries.delete(id);
+    byHash.remove(media.originHash, media);
+    if (!isPresent(media)) return;
+    byName.remove(entry.searchKey, media);
+    if (media.originName) byOriginName.remove(media.originName, media);
+    shelves.remove(entry);
+  }
+
+  function set(id: string, media: SavedMedia): void {
+    remove(id);
+    const entry = entryOf(media);
+    entries.set(id, entry);
+    byHash.add(media.originHash, media);
+    if (!isPresent(media)) return;
+    byName.add(entry.searchKey, media);
+    if (media.originName) byOriginName.add(media.originName, media);
+    shelves.add(entry);
+  }
+
+  /** Hidden records too. */
+  const get = (id: string) => entries.get(id)?.media;
+  const named = (name: string) => byName.get(foldName(name));
+
+  return {
+    set,
+    delete: remove,
+    get,
+    named,
+    /** Hidden records too. */
+    all: () => Array.from(entries.values(), (entry) => entry.media),
+    /** Hidden records too. */
+    withHash: byHash.get,
+    select: shelves.select,
+    totals: shelves.totals,
+    isSaved: (originHash: string) => byHash.get(originHash).some(isPresent),
+
+    find(id: string): SavedMedia | undefined {
+      const media = get(id);
+      return media && isPresent(media) ? media : undefined;
+    },
+
+    /** The saved copies of statuses that had this name, whatever they are called now. */
+    copiesOfStatus: (name: string) =>
+      [...named(name), ...byOriginName.get(name)].filter(
+        (media) => media.source === 'messaging' && originNameOf(media) === name,
+      ),
+
+    /** A file does not clash with itself, so `ownerId` can change the case of its name. */
+    freeName: (name: string, ownerId?: string) =>
+      freeName(name, (folded) => byName.get(folded).some((media) => media.id !== ownerId)),
+  };
+}

@@ -1,0 +1,92 @@
+import { checkRename } from '@/models/fileName';
+import type { RemovalSummary, RenameOutcome } from '@/models/library';
+import type { SavedMedia } from '@/models/savedMedia';
+import { inChunks } from './chunks';
+import type { LibraryContext } from './context';
+import { CHANGES_PER_WRITE } from './gallery/reconciler';
+import { removeFile, renameFile } from './gallery/steps';
+
+// Rename and delete reconcile first, and refuse if they cannot: a row number that was right at the
+// last look may be another file's now.
+
+export async function rename(
+  context: LibraryContext,
+  id: string,
+  typedName: string,
+): Promise<RenameOutcome> {
+  const { catalog, ledger, reconciler } = context;
+  const known = catalog.get(id);
+  if (!known) return { result: 'already-gone' };
+  const { name, problem } = checkRename(typedName, known.displayName);
+  if (problem) return { result: 'invalid', problem };
+
+  if (!(await reconciler.attempt()) || ledger.journal.has(id)) return { result: 'failed' };
+  const before = catalog.find(id);
+  if (!before) return { result: 'already-gone' };
+  try {
+    const media = await renameFile(context, before, { action: 'rename', name, retry: false });
+    return { result: 'renamed', media };
+  } catch {
+    await reconciler.attempt();
+    const media = catalog.find(id);
+    if (!media) return { result: 'already-gone' };
+    if (media.displayName === before.displayName) return { result: 'failed' };
+    return { result: 'renamed', media };
+  }
+}
+
+/**
+ * Needs no journal, and so works on a full disk: the file goes first, and a record that outlives
+ * its file is hidden.
+ */
+export async function remove(
+  context: LibraryContext,
+  ids: readonly string[],
+  onProgress?: (done: number) => void,
+): Promise<RemovalSummary> {
+  const { ports, catalog, ledger, reconciler, inTurn } = context;
+  const unique = [...new Set(ids)];
+  const summary = { removed: 0, alreadyGone: 0, failed: 0 };
+  if (!(await inTurn(reconciler.attempt))) return { ...summary, failed: unique.length };
+
+  async function removeFileOf(id: string): Promise<keyof RemovalSummary> {
+    const media = catalog.find(id);
+    return media && (await removeFile(context, media.fileUri)) ? 'removed' : 'alreadyGone';
+  }
+
+  async function removeChunk(chunk: string[]): Promise<void> {
+    const gone: SavedMedia[] = [];
+    for (const id of chunk) {
+      const result = await removeFileOf(id).catch(() => 'failed' as const);
+      const media = catalog.get(id);
+      if (media && result !== 'failed') gone.push(media);
+      summary[result] += 1;
+      onProgress?.(summary.removed + summary.alreadyGone + summary.failed);
+    }
+    const statuses = gone.filter((media) => media.source === 'messaging' || media.adopted);
+    await ledger.note({
+      media: { remove: gone.map((media) => media.id) },
+      deletes: { put: statuses.map((media) => ({ id: media.originHash })) },
+    });
+  }
+
+  await inChunks(ports.shell, unique, CHANGES_PER_WRITE, (chunk) =>
+    inTurn(() => removeChunk(chunk)),
+  );
+  return summary;
+}
+
+export function setFavourite(
+  { ports, catalog, ledger, inTurn }: LibraryContext,
+  ids: readonly string[],
+  favourite: boolean,
+): Promise<void> {
+  const changed = (chunk: string[]) =>
+    chunk
+      .flatMap((id) => catalog.get(id) ?? [])
+      .filter((media) => Boolean(media.favourite) !== favourite)
+      .map((media) => ({ ...media, favourite }));
+  return inChunks(ports.shell, ids, CHANGES_PER_WRITE, (chunk) =>
+    inTurn(() => ledger.commit({ media: { put: changed(chunk) } })),
+  );
+}

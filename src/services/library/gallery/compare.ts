@@ -1,0 +1,118 @@
+import { DAY_MS, SECOND_MS } from '@/constants/limits';
+import { isPresent, type SavedMedia } from '@/models/savedMedia';
+import type { GalleryFile } from '@/ports';
+import { createGroups } from '../catalog/groups';
+import { inChunks } from '../chunks';
+import type { Records } from '../context';
+import { linkTo, measure, type MeasuredFile } from './linking';
+
+const RECORDS_PER_SLICE = 512;
+// Longer than any gallery keeps a file in its bin.
+const HIDDEN_FOR_MS = 90 * DAY_MS;
+// The media store keeps whole seconds, and some memory cards only even ones.
+const TIME_PRECISION_MS = 2 * SECOND_MS;
+
+export interface Differences {
+  changed: Map<string, SavedMedia>;
+  obsolete: string[];
+  /** The files that no record accounts for. */
+  strays: Set<GalleryFile>;
+}
+
+const hasSameTime = ({ fileModifiedAt }: SavedMedia, file: GalleryFile) =>
+  fileModifiedAt === undefined || Math.abs(file.modifiedAt - fileModifiedAt) <= TIME_PRECISION_MS;
+
+const isInPlace = (media: SavedMedia, file: GalleryFile) =>
+  media.fileUri === file.uri && media.displayName === file.name;
+
+/**
+ * How a record recognises its file after a change, surest first. A row number alone never does,
+ * because the media store numbers its rows afresh when it is rebuilt.
+ */
+const RECOGNITIONS: ((media: SavedMedia, measured: MeasuredFile) => boolean)[] = [
+  // Edited, or back from the bin.
+  (media, { file, size }) =>
+    isInPlace(media, file) && (isPresent(media) || media.sizeBytes === size),
+  // Renumbered.
+  (media, { file, size }) => media.displayName === file.name && media.sizeBytes === size,
+  // Renamed.
+  (media, { file, size }) =>
+    media.fileUri === file.uri && media.sizeBytes === size && hasSameTime(media, file),
+];
+
+/** Pairs what has not changed, with no call for any file. Gives the records left over. */
+async function pairUnchanged({ ports, catalog }: Records, files: GalleryFile[], into: Differences) {
+  const filesByUri = new Map<string, GalleryFile>();
+  await inChunks(ports.shell, files, RECORDS_PER_SLICE, (chunk) => {
+    for (const file of chunk) filesByUri.set(file.uri, file);
+  });
+
+  const owners = new Map<GalleryFile, SavedMedia>();
+  const unpaired: SavedMedia[] = [];
+  function own(file: GalleryFile, media: SavedMedia): void {
+    const rival = owners.get(file);
+    const owner = !rival || rival.adopted ? media : rival;
+    owners.set(file, owner);
+    if (!rival) return;
+    // The file was adopted while its record could not be read.
+    into.obsolete.push(owner === media ? rival.id : media.id);
+    if (rival.favourite || media.favourite)
+      into.changed.set(owner.id, { ...owner, favourite: true });
+  }
+  await inChunks(ports.shell, catalog.all(), RECORDS_PER_SLICE, (chunk) => {
+    for (const media of chunk) {
+      const file = isPresent(media) && filesByUri.get(media.fileUri);
+      if (file && isInPlace(media, file) && hasSameTime(media, file)) own(file, media);
+      else unpaired.push(media);
+    }
+  });
+
+  if (owners.size < files.length) into.strays = new Set(files.filter((file) => !owners.has(file)));
+  return unpaired;
+}
+
+async function pairChanged({ ports }: Records, unpaired: SavedMedia[], into: Differences) {
+  const suitors = createGroups<SavedMedia>();
+  const presentFirst = [...unpaired.filter(isPresent), ...unpaired.filter((it) => !isPresent(it))];
+  await inChunks(ports.shell, presentFirst, RECORDS_PER_SLICE, (chunk) => {
+    for (const media of chunk) {
+      suitors.add(media.fileUri, media);
+      suitors.add(media.displayName, media);
+    }
+  });
+  const suitorsOf = (file: GalleryFile) => [...suitors.get(file.uri), ...suitors.get(file.name)];
+  const courted = [...into.strays].filter((file) => suitorsOf(file).length > 0);
+  const measuredFiles = await measure(ports, courted);
+
+  for (const recognises of RECOGNITIONS) {
+    await inChunks(ports.shell, measuredFiles, RECORDS_PER_SLICE, (chunk) => {
+      for (const measured of chunk) {
+        const { file, size } = measured;
+        const owner = suitorsOf(file).find(
+          (media) => !into.changed.has(media.id) && recognises(media, measured),
+        );
+        if (owner && into.strays.delete(file)) {
+          into.changed.set(owner.id, linkTo({ ...owner, sizeBytes: size }, file));
+        }
+      }
+    });
+  }
+}
+
+/** Changes nothing, and rejects if the gallery fails to answer any question. */
+export async function compareWithGallery(records: Records): Promise<Differences> {
+  const { gallery, clock } = records.ports;
+  const found: Differences = { changed: new Map(), obsolete: [], strays: new Set() };
+  const unpaired = await pairUnchanged(records, await gallery.list(), found);
+  if (found.strays.size > 0 && unpaired.length > 0) await pairChanged(records, unpaired, found);
+
+  const now = clock.now();
+  for (const media of unpaired) {
+    const { id, missingSince } = media;
+    if (found.changed.has(id)) continue;
+    if (missingSince === undefined) found.changed.set(id, { ...media, missingSince: now });
+    else if (now - missingSince > HIDDEN_FOR_MS) found.obsolete.push(id);
+  }
+  for (const id of found.obsolete) found.changed.delete(id);
+  return found;
+}
