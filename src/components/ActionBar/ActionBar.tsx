@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHiddenDock } from '@/hooks/overlay';
+import { BAR_MARGIN, useStyleSheet } from './styles';
+
+interface ActionBarProps {
+  /** Up to four `BarAction`s. */
+  children: ReactNode;
+  /** Buttons that come and go. They sit above, so that the others never move under the finger. */
+  extras?: ReactNode;
+}
+
+/** Floats where the tab bar was, for as long as it is mounted. */
+export function ActionBar({ children, extras }: ActionBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyleSheet();
+  const { bottom } = useSafeAreaInsets();
+  useHiddenDock(true);
+
+  return (
+    <View
+      role="toolbar"
+      aria-label={t('media.actions')}
+      style={[styles.dock, { bottom: bottom + BAR_MARGIN }]}
+    >
+      {extras ? <View style={styles.extras}>{extras}</View> : null}
+      <View style={styles.main}>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { Icon, type IconName } from '@/components/Icon';
+import { Label } from '@/components/Label';
+import { Tappable } from '@/components/Tappable';
+import { useStyleSheet } from './styles';
+
+const INK = { plain: 'ink', accent: 'accentInk', good: 'good', danger: 'bad' } as const;
+
+interface BarActionProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  tone?: keyof typeof INK;
+  disabled?: boolean;
+  /** Makes it an on and off control. */
+  pressed?: boolean;
+}
+
+export function BarAction({
+  icon,
+  label,
+  onPress,
+  tone = 'plain',
+  disabled,
+  pressed,
+}: BarActionProps) {
+  const styles = useStyleSheet();
+  return (
+    <Tappable
+      aria-label={label}
+      aria-pressed={pressed}
+      accessibilityState={{ selected: pressed }}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.action}
+    >
+      <Icon name={icon} tone={INK[tone]} />
+      <Label variant="captionStrong" tone={INK[tone]} centered maxFontSizeMultiplier={1.3}>
+        {label}
+      </Label>
+    </Tappable>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './ActionBar';
+export * from './BarAction';
+export { EXTRAS_HEIGHT } from './styles';

@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { COLUMN_WIDTH, OVER_MEDIA, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/theme';
+
+export const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: OVER_MEDIA.stage },
+  pager: { flex: 1, overflow: 'hidden' },
+  fill: { ...StyleSheet.absoluteFill },
+  video: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
+
+  bar: { position: 'absolute', zIndex: 1, width: '100%', backgroundColor: OVER_MEDIA.veil },
+  topBar: { top: 0 },
+  bottomBar: { bottom: 0 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.sm,
+  },
+  title: { flex: 1, alignItems: 'flex-start', paddingHorizontal: SPACE.xs },
+  column: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.xs,
+  },
+  actions: { flexDirection: 'row', paddingVertical: SPACE.xs },
+
+  step: {
+    position: 'absolute',
+    top: '50%',
+    marginTop: -TOUCH_TARGET / 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: OVER_MEDIA.veil,
+  },
+  previous: { start: SPACE.sm },
+  next: { end: SPACE.sm },
+
+  transport: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingTop: SPACE.xs },
+  slider: { flex: 1, minWidth: 0, height: TOUCH_TARGET, marginHorizontal: SPACE.xs },
+  time: { fontVariant: ['tabular-nums'] },
+});

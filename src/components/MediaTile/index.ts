@@ -1,0 +1,2 @@
+export * from './MediaTile';
+export type { TileProps } from './types';
