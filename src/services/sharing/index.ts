@@ -17,6 +17,8 @@ const KEEP_COPIES_MS = HOUR_MS;
 
 const failed = (problem: ShareProblem): ShareOutcome => ({ result: 'failed', problem });
 
+type OnProgress = (copied: number, total: number) => void;
+
 interface Dependencies {
   ports: Pick<Ports, 'apps' | 'clock' | 'files' | 'sharing'>;
 }
@@ -35,10 +37,11 @@ export function createSharingService({ ports }: Dependencies) {
   }
 
   /** Leaves out files that are gone. A folder for each lets namesakes keep their names. */
-  async function copyOut(files: readonly MediaFile[], batch: PrivatePath) {
+  async function copyOut(files: readonly MediaFile[], batch: PrivatePath, onProgress?: OnProgress) {
     const copies: (MediaFile & { path: PrivatePath })[] = [];
     for (const [index, file] of files.entries()) {
       const path: PrivatePath = [...batch, String(index), file.name];
+      onProgress?.(index, files.length);
       try {
         await ports.files.copyIn(file.uri, path);
         copies.push({ ...file, path });
@@ -46,11 +49,13 @@ export function createSharingService({ ports }: Dependencies) {
         if (!['not-found', 'grant-lost'].includes(errorCodeOf(error))) throw error;
       }
     }
+    onProgress?.(files.length, files.length);
     return copies;
   }
 
   async function deliver(
     files: readonly MediaFile[],
+    onProgress: OnProgress | undefined,
     send: (outgoing: OutgoingFiles) => Promise<void>,
   ): Promise<ShareOutcome> {
     if (files.length > MAX_SHARED_FILES) return failed('too-many');
@@ -61,7 +66,7 @@ export function createSharingService({ ports }: Dependencies) {
       const bytes = files.reduce((sum, file) => sum + file.size, 0);
       if (bytes > (await ports.files.freeBytes())) return failed('no-space');
 
-      const copies = await copyOut(files, batch);
+      const copies = await copyOut(files, batch, onProgress);
       if (copies.length === 0) return failed('gone');
       await send({ paths: copies.map(({ path }) => path), mime: commonMimeOf(copies) });
       return { result: 'sent', missing: files.length - copies.length };
@@ -78,12 +83,12 @@ export function createSharingService({ ports }: Dependencies) {
     /** Removes the copies of earlier shares, once no receiver can still want them. */
     sweep,
 
-    share: (files: readonly MediaFile[]) =>
-      deliver(files, (outgoing) => ports.sharing.send(outgoing)),
+    share: (files: readonly MediaFile[], onProgress?: OnProgress) =>
+      deliver(files, onProgress, (outgoing) => ports.sharing.send(outgoing)),
 
     /** Opens the share sheet instead when the edition is not installed. */
-    repost: (files: readonly MediaFile[], edition: Edition) =>
-      deliver(files, async (outgoing) =>
+    repost: (files: readonly MediaFile[], edition: Edition, onProgress?: OnProgress) =>
+      deliver(files, onProgress, async (outgoing) =>
         (await isInstalled(edition))
           ? ports.sharing.sendTo(EDITIONS[edition].packageName, outgoing)
           : ports.sharing.send(outgoing),

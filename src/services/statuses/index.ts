@@ -2,6 +2,7 @@ import type { StatusItem } from '@/models/status';
 import type { SaveSummary } from '@/models/statusList';
 import type { Unsubscribe } from '@/ports';
 import { createStatusesState } from '@/stores/statuses';
+import type { SaveOptions } from '../library/types';
 import { coalesce } from './coalesce';
 import { createFolders } from './folders';
 import { createKeeper } from './keeper';
@@ -15,6 +16,7 @@ export function createStatusService(dependencies: StatusDependencies) {
   const store = createStatusesState();
   const scanner = createScanner(dependencies, store);
   const keeper = createKeeper(dependencies, scanner, store);
+  const beingSaved = new Set<StatusItem>();
   let cancelTimer: Unsubscribe | undefined;
   let started = false;
 
@@ -47,13 +49,16 @@ export function createStatusService(dependencies: StatusDependencies) {
     /** Both of those. It resolves after the scan, while the saving goes on. */
     refresh,
 
-    async save(items: readonly StatusItem[]): Promise<SaveSummary> {
-      const onProgress = (done: number, total: number) =>
-        store.setState({ saving: { done, total } });
-      onProgress(0, items.length);
-      const { summary, stale } = await keeper.keep(items, { mode: 'asked', onProgress });
+    /** Leaves out what an earlier tap is still saving, so that a double tap reports once. */
+    async save(
+      items: readonly StatusItem[],
+      onProgress?: SaveOptions['onProgress'],
+    ): Promise<SaveSummary> {
+      const batch = items.filter((item) => !beingSaved.has(item));
+      batch.forEach((item) => beingSaved.add(item));
+      const { summary, stale } = await keeper.keep(batch, { mode: 'asked', onProgress });
+      batch.forEach((item) => beingSaved.delete(item));
       if (stale) await refresh();
-      store.setState({ saving: null });
       return summary;
     },
 
