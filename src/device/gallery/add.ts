@@ -1,0 +1,71 @@
+import { Directory } from 'expo-file-system';
+import { Album, Asset } from 'expo-media-library';
+import { APP_NAME, GALLERY_FOLDERS } from '@/constants/sources';
+import type { MediaKind } from '@/models/media';
+import { PortError, type GalleryFile, type PrivatePath } from '@/ports';
+import { existingFileAt } from '../privatePaths';
+import type { Albums } from './albums';
+import { findRow, rowNumberOf } from './rows';
+
+const EMPTIED_ALBUM = /Album with ID=\S+ does not exist/;
+
+export async function addFile(albums: Albums, from: PrivatePath, kind: MediaKind) {
+  // Given a missing file, the library would leave a half-made row behind.
+  const source = existingFileAt(from).uri;
+  if (kind === 'image') return addToPictures(albums, source);
+
+  const direct = await addToAlbum(await albums.find(GALLERY_FOLDERS.video), source);
+  if (direct) return direct;
+  const added = await addToPictures(albums, source);
+  // The video is saved either way, and the next one tries the move again.
+  return (await moveToMovies(albums, added).catch(() => undefined)) ?? added;
+}
+
+/** Writes nothing, and gives null, for an album that is unknown or has been emptied. */
+async function addToAlbum(album: Album | undefined, source: string): Promise<GalleryFile | null> {
+  if (!album) return null;
+  const startedAt = Date.now();
+  try {
+    const number = rowNumberOf((await Asset.create(source, album)).id);
+    return await newRow(album, startedAt, (row) => rowNumberOf(row.uri) === number);
+  } catch (error) {
+    if (EMPTIED_ALBUM.test(String(error))) return null;
+    throw error;
+  }
+}
+
+async function addToPictures({ known }: Albums, source: string): Promise<GalleryFile> {
+  const direct = await addToAlbum(known.get(GALLERY_FOLDERS.image), source);
+  if (direct) return direct;
+  const startedAt = Date.now();
+  // This works whether or not the folder exists, but does not say which row it made.
+  const album = await Album.create(APP_NAME, [source]);
+  known.set(GALLERY_FOLDERS.image, album);
+  return newRow(album, startedAt, () => true);
+}
+
+async function newRow(album: Album, startedAt: number, matches: (row: GalleryFile) => boolean) {
+  const row = await findRow(
+    album,
+    { from: startedAt, to: Date.now() },
+    (rows) => rows.filter(matches).sort((a, b) => rowNumberOf(b.uri) - rowNumberOf(a.uri))[0],
+  );
+  if (!row) throw new PortError('unknown');
+  return row;
+}
+
+/** The library makes albums only under Pictures. Moving one video founds the one under Movies. */
+async function moveToMovies(albums: Albums, added: GalleryFile) {
+  const file = await albums.fileOf(added.uri);
+  const origin = file.parentDirectory;
+  const volume = origin.parentDirectory.parentDirectory;
+  // Expo refuses a shared path that does not exist yet, so the parent has to make it.
+  const movies = new Directory(volume, GALLERY_FOLDERS.video).parentDirectory;
+  await file.move(movies.createDirectory(APP_NAME));
+  const moved = await albums.rowOf(file);
+  if (moved) return moved;
+
+  // A file with no row would show in no gallery.
+  await file.move(origin);
+  return albums.rowOf(file);
+}

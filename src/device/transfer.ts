@@ -1,0 +1,54 @@
+import { DownloadTask, type DownloadTaskOptions } from 'expo-file-system';
+import type { TransferPort, TransferRequest } from '@/ports';
+import { guarded } from './errors';
+import { fileAt } from './privatePaths';
+import { requestHeaders } from './requestHeaders';
+
+const REPEAT_PAUSE_MS = 100;
+
+function createTask({ url, to, offset }: TransferRequest, options: DownloadTaskOptions) {
+  const file = fileAt(to);
+  if (offset === 0) return new DownloadTask(url, file, options);
+  // Documented as opaque, `resumeData` is the offset on Android. The package is pinned for this.
+  const paused = { url, fileUri: file.uri, isDirectory: false, resumeData: String(offset) };
+  return DownloadTask.fromSavable(paused, options);
+}
+
+/**
+ * Stops only by pausing: `cancel`, and so the task's own `signal`, can leave it pending for ever.
+ * A pause that comes before the native start is lost, so it is repeated: on progress, which also
+ * arrives in the background, and on a timer, for a server that sends nothing.
+ */
+async function run(request: TransferRequest): Promise<'ended' | 'stopped'> {
+  const { signal } = request;
+  if (signal.aborted) return 'stopped';
+
+  const task = createTask(request, {
+    headers: requestHeaders(request.headers),
+    onProgress({ bytesWritten, totalBytes }) {
+      if (signal.aborted) pause();
+      request.onProgress(bytesWritten, totalBytes < 0 ? null : totalBytes);
+    },
+  });
+  let repeater: ReturnType<typeof setInterval> | undefined;
+  function pause() {
+    if (task.state !== 'active') return;
+    task.pause();
+    repeater ??= setInterval(pause, REPEAT_PAUSE_MS);
+  }
+
+  signal.addEventListener('abort', pause);
+  try {
+    const file = await (task.state === 'paused' ? task.resumeAsync() : task.downloadAsync());
+    return file ? 'ended' : 'stopped';
+  } catch (error) {
+    if (signal.aborted) return 'stopped';
+    throw error;
+  } finally {
+    signal.removeEventListener('abort', pause);
+    clearInterval(repeater);
+    task.release();
+  }
+}
+
+export const transfer: TransferPort = { run: guarded(run, 'connection') };
