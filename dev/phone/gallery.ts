@@ -2,19 +2,11 @@ import { createHash, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { GALLERY_FOLDERS } from '@/constants/sources';
-import type { MediaKind } from '@/models/media';
 import { PortError, type GalleryFile, type GalleryPort } from '@/ports';
 import { makeParent, md5Of, namesIn, plainName, statOf, withFileErrors, type Disk } from './disk';
 import { durationMsOf } from './duration';
 import { APP_FOLDER } from './layout';
-import { MEDIA_STORE } from './uris';
-
-/** What Android's media scanner makes of a name. */
-function scannedKind(name: string): MediaKind | null {
-  if (name.startsWith('.')) return null;
-  if (/\.(jpe?g|jpe|png|webp|gif|bmp|hei[cf]|avif|tiff?)$/i.test(name)) return 'image';
-  return /\.(mp4|m4v|3gpp?|3g2|mov|qt|webm|mkv|avi|mpe?g|ogv)$/i.test(name) ? 'video' : null;
-}
+import { galleryUriOf, MEDIA_STORE, scannedKind } from './uris';
 
 /** Stays with a file when it is renamed or moved. Hard links are told apart by name. */
 function rowIdOf(stats: fs.Stats, name: string): number {
@@ -31,8 +23,7 @@ export function createGallery(disk: Disk) {
     const kind = scannedKind(name);
     const stats = fs.lstatSync(file, { throwIfNoEntry: false });
     if (!kind || !stats?.isFile()) return null;
-    const table = kind === 'image' ? 'images' : 'video';
-    const uri = `${MEDIA_STORE}/${table}/media/${rowIdOf(stats, name)}`;
+    const uri = galleryUriOf(kind, rowIdOf(stats, name));
     const version = `${uri}:${stats.size}:${stats.mtimeMs}`;
     if (kind === 'video' && !durations.has(version)) {
       durations.set(version, durationMsOf(file, stats.size));

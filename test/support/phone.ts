@@ -26,7 +26,7 @@ export interface FileOptions {
   /** Decides the default name and bytes. An image, unless the name ends in `.mp4`. */
   kind?: MediaKind;
   name?: string;
-  /** By default unique bytes that begin as the kind's files do, but cannot be decoded. */
+  /** Unique by default. */
   bytes?: Uint8Array | string;
   /** By the phone's clock. An hour by default. */
   ageMs?: number;
@@ -34,8 +34,17 @@ export interface FileOptions {
 
 export type TestPhone = ReturnType<typeof createTestPhone>;
 
+interface TestPhoneOptions extends Omit<NodePhoneOptions, 'dir'> {
+  /** Makes the content of a file that is added with none. */
+  bytesOf?(kind: MediaKind): Uint8Array;
+}
+
+/** They begin as the kind's files do, but cannot be decoded. */
+const uniqueBytes = (kind: MediaKind) =>
+  Buffer.concat([Buffer.from(FORMATS[kind].signature, 'hex'), randomBytes(256)]);
+
 /** The dev phone on a temporary folder. Call `dispose` after the test. */
-export function createTestPhone(options: Omit<NodePhoneOptions, 'dir'> = {}) {
+export function createTestPhone({ bytesOf = uniqueBytes, ...options }: TestPhoneOptions = {}) {
   const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'amberkeep-'));
   const { ports, controls } = createNodePhone({ ...options, dir });
 
@@ -45,11 +54,9 @@ export function createTestPhone(options: Omit<NodePhoneOptions, 'dir'> = {}) {
     void fs.mkdirSync(path.join(dir, folder), { recursive: true });
 
   function addFile(folder: string, file: FileOptions = {}) {
-    const { extension, signature } = FORMATS[kindOf(file)];
+    const { extension } = FORMATS[kindOf(file)];
     const name = file.name ?? `${randomBytes(16).toString('hex')}.${extension}`;
-    const bytes = Buffer.from(
-      file.bytes ?? Buffer.concat([Buffer.from(signature, 'hex'), randomBytes(256)]),
-    );
+    const bytes = Buffer.from(file.bytes ?? bytesOf(kindOf(file)));
     const modifiedAt = ports.clock.now() - (file.ageMs ?? HOUR_MS);
     const onDisk = path.join(dir, folder, name);
     makeFolder(folder);

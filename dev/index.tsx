@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { createServices } from '@/services';
+import { connect } from './page/connect';
+import { DevPhone } from './page/DevPhone';
+import { createBrowserPorts } from './page/ports';
+
+void connect().then((link) => {
+  const services = createServices(createBrowserPorts(link));
+  registerRootComponent(() => <DevPhone link={link} services={services} />);
+});

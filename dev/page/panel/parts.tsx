@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+export function Group({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <section>
+      <h2>{title}</h2>
+      {children}
+    </section>
+  );
+}
+
+interface ToggleProps {
+  label: string;
+  on: boolean;
+  disabled?: boolean;
+  onChange(on: boolean): void;
+}
+
+export function Toggle({ label, on, disabled, onChange }: ToggleProps) {
+  return (
+    <button role="switch" aria-checked={on} disabled={disabled} onClick={() => onChange(!on)}>
+      {label}
+    </button>
+  );
+}
