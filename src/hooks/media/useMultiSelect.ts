@@ -29,3 +29,10 @@ export function useIsSelected<T>(selection: Selection<T>, item: T): boolean {
 export function useAllSelected<T>(selection: Selection<T>, test: (item: T) => boolean): boolean {
   return useStore(selection.store, (state) => state.count > 0 && selection.every(test));
 }
+
+/** The selected item, when there is exactly one. */
+export function useOnlySelected<T>(selection: Selection<T>): T | undefined {
+  return useStore(selection.store, (state) =>
+    state.count === 1 ? selection.items()[0] : undefined,
+  );
+}

@@ -1,9 +1,35 @@
-import { Screen, TopBar } from '@/components/Screen';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/IconButton';
+import { Lightbox } from '@/components/Lightbox';
+import { SavedActions } from '@/components/SavedActions';
+import { idOf, usePreviewItems, useRename } from '@/hooks/library';
+import type { ScreenProps } from '@/models/routes';
+import { fileOf } from '@/models/savedMedia';
 
-export function LibraryPreviewScreen() {
+export function LibraryPreviewScreen({ route, navigation }: ScreenProps<'LibraryPreview'>) {
+  const { id, query } = route.params;
+  const { t } = useTranslation();
+  const items = usePreviewItems(id, query);
+  const rename = useRename();
+
   return (
-    <Screen>
-      <TopBar title="LibraryPreview" />
-    </Screen>
+    <Lightbox
+      items={items}
+      initialKey={id}
+      keyOf={idOf}
+      fileOf={fileOf}
+      sourceOf={(media) => media.source}
+      onClose={navigation.goBack}
+      renderTools={(media) => (
+        <IconButton
+          icon="create-outline"
+          label={t('common.rename')}
+          onPress={() => rename(media)}
+        />
+      )}
+      renderActions={(media) => (
+        <SavedActions items={() => [media]} favourite={!!media.favourite} />
+      )}
+    />
   );
 }

@@ -1,0 +1,28 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useSetting } from '@/hooks/settings';
+import type { LibraryQuery } from '@/models/library';
+
+export type LibraryFilter = Pick<LibraryQuery, 'tab' | 'search' | 'favouritesOnly'>;
+
+export const NO_FILTER: LibraryFilter = { tab: 'all', search: '', favouritesOnly: false };
+
+/** The filter, which another screen can set through `requested`, and the query that it makes. */
+export function useLibraryQuery(requested: LibraryFilter | undefined) {
+  const [filter, setFilter] = useState(requested ?? NO_FILTER);
+  const [honoured, setHonoured] = useState(requested);
+  if (requested && requested !== honoured) {
+    setHonoured(requested);
+    setFilter(requested);
+  }
+
+  const sort = useSetting('sort');
+  const descending = useSetting('sortDescending');
+  const query = useMemo(() => ({ ...filter, sort, descending }), [filter, sort, descending]);
+
+  return {
+    filter,
+    changeFilter: (change: Partial<LibraryFilter>) => setFilter((last) => ({ ...last, ...change })),
+    // A keystroke is drawn first, and the list after it.
+    query: useDeferredValue<LibraryQuery>(query),
+  };
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { ActionBar } from '@/components/ActionBar';
+import { Button } from '@/components/Button';
+import { useInfoSheet } from '@/components/MediaInfo';
+import { SavedActions } from '@/components/SavedActions';
+import { useRename } from '@/hooks/library';
+import { useAllSelected, useOnlySelected, useSelectedCount, type Selection } from '@/hooks/media';
+import { fileOf, type SavedMedia } from '@/models/savedMedia';
+
+function SingleItemActions({ media, onDone }: { media: SavedMedia; onDone(): void }) {
+  const { t } = useTranslation();
+  const rename = useRename();
+  const showInfo = useInfoSheet();
+  const { durationMs, source } = media;
+
+  return (
+    <>
+      <Button
+        compact
+        variant="quiet"
+        icon="create-outline"
+        label={t('common.rename')}
+        onPress={async () => (await rename(media)) && onDone()}
+      />
+      <Button
+        compact
+        variant="quiet"
+        icon="information-circle-outline"
+        label={t('common.info')}
+        onPress={() => showInfo({ file: fileOf(media), durationMs, source })}
+      />
+    </>
+  );
+}
+
+export function SelectionActions({ selection }: { selection: Selection<SavedMedia> }) {
+  const count = useSelectedCount(selection);
+  const only = useOnlySelected(selection);
+  const favourite = useAllSelected(selection, (media) => !!media.favourite);
+
+  return (
+    <ActionBar extras={only && <SingleItemActions media={only} onDone={selection.clear} />}>
+      <SavedActions
+        items={selection.items}
+        favourite={favourite}
+        disabled={count === 0}
+        onDone={selection.clear}
+      />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/theme';
+
+export const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: SPACE.md,
+    paddingEnd: SPACE.xs,
+    paddingBottom: SPACE.xs,
+  },
+  search: { flex: 1, marginEnd: SPACE.xs },
+  loading: { flexGrow: 1 },
+});
