@@ -46,7 +46,7 @@ export function withGrant(
 }
 
 /** Null for a blank name, which brings the numbered one back. */
-export function accountLabelOf(typed: string): string | null {
-  const characters = [...typed.replace(/\s+/g, ' ').trim()];
-  return characters.slice(0, MAX_ACCOUNT_NAME_LENGTH).join('') || null;
-}
+export const accountLabelOf = (typed: string) => typed.replace(/\s+/g, ' ').trim() || null;
+
+export const isAccountNameTooLong = (typed: string) =>
+  [...(accountLabelOf(typed) ?? '')].length > MAX_ACCOUNT_NAME_LENGTH;

@@ -16,10 +16,13 @@ function homeOf(edition: Edition): string {
   return `Android/media/${packageName}/${name}`;
 }
 
-export const statusesPath = (edition: Edition) => `${homeOf(edition)}/Media/.Statuses`;
-
 /** Holds a numbered folder for each account, with a `Media` folder in each. */
 export const accountsPath = (edition: Edition) => `${homeOf(edition)}/accounts`;
+
+export function statusesPath(edition: Edition, accountId?: string): string {
+  const home = accountId ? `${accountsPath(edition)}/${accountId}` : homeOf(edition);
+  return `${home}/Media/.Statuses`;
+}
 
 /** A tree or document URI ends in one encoded segment, `<volume>:<path>`. */
 const documentIdOf = (uri: string) => uri.slice(uri.lastIndexOf('/') + 1);

@@ -14,6 +14,8 @@ export interface SaveSummary {
   failures: SaveFailure[];
 }
 
+export const statusKey = (item: StatusItem) => item.uri;
+
 export function newestFirst(a: StatusItem, b: StatusItem): number {
   return b.modifiedAt - a.modifiedAt || (a.uri < b.uri ? -1 : 1);
 }

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/theme';
+
+export const styles = StyleSheet.create({
+  topic: { gap: SPACE.sm },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Notice } from '@/components/Notice';
+import { useSetting } from '@/hooks/settings';
+import {
+  useAccounts,
+  useAutosaveProblem,
+  useAutosaveSummary,
+  useFolderActions,
+} from '@/hooks/statuses';
+import { styles } from './styles';
+
+/** What stands between the user and their statuses, for as long as it does. */
+export function StatusNotices({ onRetry }: { onRetry(): void }) {
+  const { t } = useTranslation();
+  const { regrant } = useFolderActions();
+  const accounts = useAccounts(useSetting('edition'));
+  const autosaveProblem = useAutosaveProblem();
+  useAutosaveSummary();
+
+  const lost = accounts.find(({ shown, access }) => shown && access === 'lost');
+  const unreadable = accounts.some(({ shown, access }) => shown && access === 'failed');
+  if (!lost && !unreadable && !autosaveProblem) return null;
+
+  const retry = { label: t('common.retry'), onPress: onRetry };
+  return (
+    <ScrollView style={styles.notices} contentContainerStyle={styles.content}>
+      {lost && (
+        <Notice
+          icon="folder-open-outline"
+          title={
+            accounts.length > 1
+              ? t('statuses.lost.titleOf', { name: lost.name })
+              : t('statuses.lost.title')
+          }
+          text={t('statuses.lost.text')}
+          action={{ label: t('accounts.regrant'), onPress: () => regrant(lost) }}
+        />
+      )}
+      {unreadable && (
+        <Notice icon="alert-circle-outline" text={t('statuses.unreadable')} action={retry} />
+      )}
+      {autosaveProblem && (
+        <Notice
+          tone="bad"
+          icon="alert-circle-outline"
+          title={t('statuses.autosave.stopped')}
+          text={t(`statuses.autosave.${autosaveProblem}`)}
+          action={unreadable ? undefined : retry}
+        />
+      )}
+    </ScrollView>
+  );
+}

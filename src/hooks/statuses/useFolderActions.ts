@@ -1,0 +1,62 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EDITIONS } from '@/constants/sources';
+import { useApp } from '@/hooks/app';
+import { useDialogs, useToast } from '@/hooks/overlay';
+import { activeFolder } from '@/models/accounts';
+import type { Edition, GrantedFolder } from '@/models/settings';
+import type { GrantOutcome } from '@/models/statusFolder';
+
+/** `chooseFolder` and `regrant` offer Retry after a wrong folder, and tell how it ended. */
+export function useFolderActions() {
+  const { statuses, settings } = useApp();
+  const { t } = useTranslation();
+  const dialogs = useDialogs();
+  const toast = useToast();
+  const picking = useRef(false);
+
+  const warnNotStored = () => toast.show({ text: t('common.settingNotStored'), tone: 'bad' });
+
+  async function pick(edition: Edition, old?: GrantedFolder): Promise<GrantOutcome['result']> {
+    // A double tap must not ask Android for a second picker.
+    if (picking.current) return 'no-picker';
+    picking.current = true;
+    const outcome = await (old ? statuses.regrant(old) : statuses.grant(edition));
+    picking.current = false;
+
+    if (outcome.result === 'refused') {
+      const again = await dialogs.confirm({
+        title: t('accounts.refused.title'),
+        message: t(`accounts.refused.${outcome.problem}`, { name: outcome.folderName }),
+        action: t('common.retry'),
+      });
+      if (again) return pick(edition, old);
+    } else if (outcome.result === 'no-picker') {
+      toast.show({ text: t('accounts.noPicker'), tone: 'bad' });
+    } else if (outcome.result === 'granted' && !outcome.remembered) {
+      warnNotStored();
+    } else if (outcome.result === 'granted' && outcome.folder.edition !== edition) {
+      const app = EDITIONS[outcome.folder.edition].name;
+      toast.show({ text: t('accounts.otherEdition', { app }) });
+    }
+    return outcome.result;
+  }
+
+  return {
+    chooseFolder: (edition?: Edition) => pick(edition ?? settings.store.getState().edition),
+
+    /** By default the active folder. With none granted, it asks for a first one. */
+    regrant(folder?: GrantedFolder) {
+      const current = settings.store.getState();
+      const old = folder ?? activeFolder(current);
+      return pick((old ?? current).edition, old);
+    },
+
+    switchEdition: (edition: Edition) => statuses.switchEdition(edition).catch(warnNotStored),
+    showAccount: (folder: GrantedFolder) => statuses.showAccount(folder).catch(warnNotStored),
+    showAllAccounts: () => statuses.showAllAccounts().catch(warnNotStored),
+    forget: (folder: GrantedFolder) => statuses.forget(folder).catch(warnNotStored),
+    nameAccount: (folder: GrantedFolder, typed: string) =>
+      statuses.nameAccount(folder, typed).catch(warnNotStored),
+  };
+}
