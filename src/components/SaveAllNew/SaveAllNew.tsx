@@ -28,7 +28,7 @@ export function SaveAllNew({ aside }: { aside: boolean }) {
   return (
     // It keeps its place, so that the grid does not move under a long press.
     <Tappable
-      aria-label={t('statuses.saveAllNewCounted', { count: unsaved.length })}
+      aria-label={t('statuses.saveAllNewCounted', { total: unsaved.length })}
       aria-hidden={aside}
       disabled={aside}
       onPress={() => save(unsaved)}

@@ -56,6 +56,7 @@ export function createStatusService(dependencies: StatusDependencies) {
     ): Promise<SaveSummary> {
       const batch = items.filter((item) => !beingSaved.has(item));
       batch.forEach((item) => beingSaved.add(item));
+      if (batch.length > 0) onProgress?.(0, batch.length);
       const { summary, stale } = await keeper.keep(batch, { mode: 'asked', onProgress });
       batch.forEach((item) => beingSaved.delete(item));
       if (stale) await refresh();
