@@ -48,6 +48,7 @@ export const downloadJobSchema = v.object({
   owesHistory: v.boolean(),
 });
 export type DownloadJob = v.InferOutput<typeof downloadJobSchema>;
+export type EndedJob = DownloadJob & { state: 'done' | 'failed' | 'cancelled' };
 
 /** What keeps the whole queue off the network. */
 export type QueueHold = 'offline' | 'needs-wifi';
@@ -61,6 +62,8 @@ const STALE_LINK_FAILURES: DownloadJob['error'][] = ['link-expired', 'refused', 
 
 export const isActive = ({ state }: DownloadJob) =>
   state === 'queued' || state === 'running' || state === 'paused';
+
+export const hasEnded = (job: DownloadJob): job is EndedJob => !isActive(job);
 
 /** Unlike a failed job, one that is closed can never run again. */
 export const isClosed = ({ state }: DownloadJob) => state === 'done' || state === 'cancelled';

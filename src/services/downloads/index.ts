@@ -1,0 +1,79 @@
+import { hasEnded, isClosed, type DownloadJob } from '@/models/downloadJob';
+import { newJob } from '@/models/downloadMachine';
+import type { DownloadOffer } from '@/models/link';
+import { newId } from '@/utils/id';
+import type { DownloadContext, DownloadDeps } from './context';
+import { createJobs } from './jobs';
+import { createPartFiles } from './partFiles';
+import { createRemote } from './remote';
+import { createRunner } from './runner';
+import { createSpace } from './space';
+import type { DownloadService, ReplaceOutcome } from './types';
+import { recordEnding, recover, sweep, tidy } from './upkeep';
+
+export type { DownloadService, ReplaceOutcome } from './types';
+
+export function createDownloadService(deps: DownloadDeps): DownloadService {
+  const { ports, connection } = deps;
+  const jobs = createJobs(ports, onNewState);
+  const parts = createPartFiles(ports.files);
+  const context: DownloadContext = { ...deps, jobs, parts, space: createSpace(ports.files, jobs) };
+  const runner = createRunner(context);
+  let starting: Promise<void> | undefined;
+
+  function onNewState(job: DownloadJob): void {
+    if (hasEnded(job)) void recordEnding(context, job);
+    // A run tidies up itself, once its file is closed.
+    if (isClosed(job) && !runner.isBusyWith(job.id)) void tidy(context, job.id);
+    runner.advanceSoon();
+  }
+
+  async function start(): Promise<void> {
+    await jobs.load();
+    await recover(context);
+    await connection.refresh().catch(() => undefined);
+    runner.start();
+  }
+
+  function enqueue(offer: DownloadOffer): string {
+    const earlier = jobs.all().find((job) => job.url === offer.url);
+    if (earlier) {
+      jobs.dispatch(earlier.id, hasEnded(earlier) ? { type: 'relink', offer } : { type: 'resume' });
+      return earlier.id;
+    }
+    const job = newJob(newId(), offer, ports.clock.now());
+    jobs.add(job);
+    return job.id;
+  }
+
+  async function replaceLink(id: string, offer: DownloadOffer): Promise<ReplaceOutcome> {
+    const job = jobs.find(id);
+    const part = await parts.of(id);
+    if (job && part.size > 0) {
+      const remote = createRemote(deps);
+      const file = await remote.locate(offer.url);
+      if (!(await remote.continues(file, job, part))) return 'different-file';
+    }
+    jobs.dispatch(id, { type: 'relink', offer });
+    return 'replaced';
+  }
+
+  async function erase(shouldGo: (job: DownloadJob) => boolean): Promise<void> {
+    await jobs.load();
+    await jobs.erase(shouldGo).finally(() => sweep(context));
+  }
+
+  return {
+    store: jobs.store,
+    load: jobs.load,
+    start: () => (starting ??= start()),
+    enqueue,
+    pause: (id) => jobs.dispatch(id, { type: 'pause' }),
+    resume: (id) => jobs.dispatch(id, { type: 'resume' }),
+    retry: (id) => jobs.dispatch(id, { type: 'retry' }),
+    cancel: (id) => jobs.dispatch(id, { type: 'cancel' }),
+    replaceLink: (id, offer) => replaceLink(id, offer).catch(() => 'unreachable'),
+    removeEndedBefore: (time) => erase(({ endedAt }) => endedAt !== null && endedAt < time),
+    clearFinished: () => erase(isClosed),
+  };
+}

@@ -1,0 +1,84 @@
+import { parse as parseContentRange } from 'content-range';
+import { KIB, SECOND_MS } from '@/constants/limits';
+import type { DownloadJob } from '@/models/downloadJob';
+import type { Probe, RemoteFile } from '@/models/link';
+import { readAnswer, sizeOf, validatorOf } from '@/models/linkAnswer';
+import type { HttpAnswer } from '@/ports';
+import { createDeadline } from '../deadline';
+import type { DownloadDeps } from './context';
+import { DownloadError } from './failure';
+import type { PartFile } from './partFiles';
+
+/** With the one byte that following the link fetches, a resume repeats 64 KiB. */
+const OVERLAP_BYTES = 64 * KIB - 1;
+// Longer than a check gets, since the overlap has to arrive on a poor signal too.
+const ANSWER_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** The server has the file, but will not send that part of it. */
+export const RANGE_REFUSALS = [412, 416];
+
+export type Remote = ReturnType<typeof createRemote>;
+
+/** The questions put to a server around a transfer, which itself shows no headers. */
+export function createRemote({ ports, probe }: DownloadDeps, signal?: AbortSignal) {
+  async function inTime<T>(ask: (signal: AbortSignal) => Promise<T>): Promise<T> {
+    const deadline = createDeadline(ports.clock, ANSWER_TIMEOUT_MS, signal);
+    try {
+      return await ask(deadline.signal);
+    } catch (error) {
+      throw deadline.hasPassed() ? new DownloadError('timeout') : error;
+    } finally {
+      deadline.release();
+    }
+  }
+
+  return {
+    /** Follows the link afresh, since where it led last time may have expired. */
+    locate: async (url: string) => fileOf(await probe(url, { signal, method: 'GET' })),
+
+    /** Whether the bytes that a job holds are the start of this very file. */
+    async continues(file: RemoteFile, job: DownloadJob, part: PartFile): Promise<boolean> {
+      const sameVersion = file.size === job.totalBytes && file.validator === job.validator;
+      if (!sameVersion || part.size === 0 || part.size > (file.size ?? 0)) return false;
+
+      const first = Math.max(0, part.size - OVERLAP_BYTES);
+      const request = { url: file.finalUrl, headers: {}, first, last: part.size - 1 };
+      const { body, ...answer } = await inTime((signal) =>
+        ports.http.range({ ...request, signal }),
+      );
+      if (answer.status >= 400 && !RANGE_REFUSALS.includes(answer.status)) {
+        throw refusalOf(readAnswer(file.finalUrl, answer, ports.clock.now()));
+      }
+      if (!isPieceOf(file, answer, first)) return false;
+
+      const held = await ports.files.read(part.path, first, part.size - first);
+      return held.length === body?.length && held.every((byte, index) => byte === body[index]);
+    },
+
+    /** Repeats a transfer's request, to see the headers that it was answered with. */
+    replay({ finalUrl: url }: RemoteFile, offset: number): Promise<HttpAnswer> {
+      const headers = { ...(offset > 0 && { Range: `bytes=${offset}-` }) };
+      return inTime((signal) => ports.http.headers({ url, method: 'GET', headers, signal }));
+    },
+  };
+}
+
+export function isPieceOf(file: RemoteFile, answer: HttpAnswer, first: number): boolean {
+  return (
+    answer.status === 206 &&
+    parseContentRange(answer.headers['content-range'] ?? '')?.start === first &&
+    sizeOf(answer) === file.size &&
+    validatorOf(answer) === file.validator
+  );
+}
+
+function fileOf(found: Probe): RemoteFile {
+  if (found.kind !== 'direct') throw refusalOf(found);
+  return found.file;
+}
+
+function refusalOf(found: Probe): DownloadError {
+  return found.kind === 'invalid'
+    ? new DownloadError(found.problem, found.retryAfterMs)
+    : new DownloadError('bad-redirect');
+}

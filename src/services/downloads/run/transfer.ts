@@ -1,0 +1,72 @@
+import { MAX_DOWNLOAD_BYTES, MIB } from '@/constants/limits';
+import { isAscii } from '@/models/fileName';
+import type { RemoteFile } from '@/models/link';
+import { PortError } from '@/ports';
+import { DownloadError } from '../failure';
+import type { PartFile } from '../partFiles';
+import { RANGE_REFUSALS } from '../remote';
+import type { Run } from './types';
+
+const SPACE_CHECK_EVERY_BYTES = 4 * MIB;
+
+/** A body that ended `unsized` came with no length, so its end may have been a cut. */
+export type TransferEnd = 'sized' | 'unsized' | 'range-refused';
+
+/** Fetches the file from where the part ends, reporting progress and minding the limits. */
+export async function transfer(run: Run, file: RemoteFile, part: PartFile): Promise<TransferEnd> {
+  const { totalBytes: expected, resumable } = run.job();
+  const resuming = part.size > 0;
+  const connection = new AbortController();
+  const stop = () => connection.abort();
+  let stoppedFor: unknown = new DownloadError('connection-lost');
+  let announced: number | null | undefined;
+  let spaceCheckedTo = expected ?? 0;
+
+  function giveUp(reason: unknown): void {
+    stoppedFor = reason;
+    stop();
+  }
+
+  function onProgress(doneBytes: number, total: number | null): void {
+    // Only the first total is the server's: the last one repeats whatever has arrived.
+    if (announced === undefined) announced = total;
+    const reach = Math.max(doneBytes, announced ?? 0);
+    if (reach > MAX_DOWNLOAD_BYTES) return giveUp(new DownloadError('too-large'));
+    if (resuming && reach > (expected ?? 0)) return giveUp(new PortError('http-status', 416));
+    if (doneBytes > spaceCheckedTo) {
+      spaceCheckedTo = doneBytes + SPACE_CHECK_EVERY_BYTES;
+      run.space.claim(run.id, reach - doneBytes).catch(giveUp);
+    }
+    // Where ranges work, a short answer may be only the first piece.
+    const whole = resumable
+      ? Math.max(announced ?? 0, expected ?? 0)
+      : (announced ?? expected ?? 0);
+    run.report({
+      type: 'progress',
+      doneBytes,
+      totalBytes: whole && whole >= doneBytes ? whole : null,
+    });
+  }
+
+  // Android throws on a header that is not ASCII.
+  const condition = resuming && file.validator && isAscii(file.validator) && file.validator;
+  run.signal.addEventListener('abort', stop);
+  try {
+    const result = await run.ports.transfer.run({
+      url: file.finalUrl,
+      to: part.path,
+      offset: part.size,
+      headers: condition ? { 'If-Range': condition } : {},
+      signal: connection.signal,
+      onProgress,
+    });
+    if (result === 'stopped' || connection.signal.aborted) throw stoppedFor;
+    return announced === null ? 'unsized' : 'sized';
+  } catch (error) {
+    const status = error instanceof PortError ? error.status : undefined;
+    if (resuming && status && RANGE_REFUSALS.includes(status)) return 'range-refused';
+    throw error;
+  } finally {
+    run.signal.removeEventListener('abort', stop);
+  }
+}

@@ -1,0 +1,68 @@
+import { hasEnded, isClosed, type DownloadJob, type EndedJob } from '@/models/downloadJob';
+import type { HistoryEntry } from '@/models/history';
+import type { DownloadContext } from './context';
+
+function needsBytes(job: DownloadJob | undefined): boolean {
+  if (!job || isClosed(job)) return false;
+  return job.resumable || job.fetched || job.state === 'running';
+}
+
+/** Takes a job's progress from the disk, which is ahead of the last report. */
+export async function measure({ jobs, parts }: DownloadContext, id: string): Promise<void> {
+  const part = await parts.of(id).catch(() => null);
+  if (part) jobs.dispatch(id, { type: 'measured', heldBytes: part.size });
+}
+
+/** Removes a job's bytes if it has no more use for them. What stays goes at the next start. */
+export async function tidy(context: DownloadContext, id: string): Promise<void> {
+  const { jobs, parts } = context;
+  const stored = await jobs.persist();
+  // While the records show a saved job as unfinished, its bytes spare a second download.
+  if (needsBytes(jobs.find(id)) || (!stored && jobs.find(id)?.state === 'done')) return;
+  await parts.discard(id).catch(() => undefined);
+  await measure(context, id);
+  // The bytes may have been what filled the disk.
+  await jobs.persist();
+}
+
+/** Removes the folders of jobs that are closed or gone. */
+export async function sweep(context: DownloadContext): Promise<void> {
+  for (const id of await context.parts.jobIds().catch(() => [])) {
+    const job = context.jobs.find(id);
+    if (!job || isClosed(job)) await tidy(context, id);
+  }
+}
+
+export async function recordEnding({ jobs, history }: DownloadContext, job: EndedJob) {
+  const { id, fileName, source, state, attempts } = job;
+  // The ending is stored first, so that a kill leaves it owed rather than repeated.
+  await jobs.persist();
+  await history.record({ jobId: id, displayName: fileName, source, result: state });
+  const latest = jobs.find(id);
+  if (latest?.state === state && latest.attempts === attempts)
+    jobs.dispatch(id, { type: 'recorded' });
+}
+
+/** The kill may have come just after the entry was written. */
+async function settleHistory(context: DownloadContext, job: EndedJob): Promise<void> {
+  const { jobs, history } = context;
+  await history.load();
+  const isItsEntry = ({ jobId, result, at }: HistoryEntry) =>
+    jobId === job.id && result === job.state && at >= (job.endedAt ?? 0);
+  if (history.store.getState().entries.some(isItsEntry))
+    jobs.dispatch(job.id, { type: 'recorded' });
+  else await recordEnding(context, job);
+}
+
+/** Squares the records with the disk and the history, however the app last stopped. */
+export async function recover(context: DownloadContext): Promise<void> {
+  const { jobs } = context;
+  const unsettled = jobs.all().filter((job) => !isClosed(job) || job.owesHistory);
+  for (const job of unsettled) {
+    if (hasEnded(job) && job.owesHistory) await settleHistory(context, job);
+    await measure(context, job.id);
+    jobs.dispatch(job.id, { type: 'interrupted' });
+    await tidy(context, job.id);
+  }
+  await sweep(context);
+}
