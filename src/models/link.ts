@@ -30,6 +30,9 @@ export const LINK_PROBLEMS = [
 ] as const;
 export type LinkProblem = (typeof LINK_PROBLEMS)[number];
 
+export const isLinkProblem = (code: string): code is LinkProblem =>
+  LINK_PROBLEMS.some((problem) => problem === code);
+
 /** A media file as its server describes it. */
 export interface RemoteFile {
   /** Where the redirects ended, escaped for the transfer port. */
@@ -67,3 +70,18 @@ export interface DownloadOffer {
   source: Source;
   file: RemoteFile;
 }
+
+export type ProviderRefusal = 'no-provider' | 'provider-silent' | 'provider-refused';
+
+/** What Check found. */
+export type LinkCheck = { url: string; mime: string | null; size: number | null } & (
+  | { kind: 'direct' | Platform; available: true; reason: null; offer: DownloadOffer }
+  | {
+      kind: Platform;
+      available: false;
+      reason: ProviderRefusal;
+      /** The provider's own words, with `provider-refused`. */
+      note?: string;
+    }
+  | { kind: 'invalid'; available: false; reason: LinkProblem }
+);

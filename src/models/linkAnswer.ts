@@ -1,6 +1,7 @@
 import { parse as parseContentRange } from 'content-range';
 import { MAX_DOWNLOAD_BYTES, SECOND_MS } from '@/constants/limits';
 import type { HttpAnswer } from '@/ports';
+import { isAscii } from './fileName';
 import { invalidLink, type LinkProblem, type Probe } from './link';
 import { nameOfLink } from './linkName';
 import { essenceOf, mediaTypeOfMime } from './mediaType';
@@ -27,7 +28,11 @@ export function problemOfStatus(status: number): LinkProblem {
 export function readAnswer(finalUrl: string, answer: HttpAnswer, now: number): Probe {
   const { status, headers } = answer;
   if (![200, 203, 206].includes(status)) {
-    return { ...invalidLink(problemOfStatus(status)), status, retryAfterMs: waitOf(answer, now) };
+    return {
+      ...invalidLink(problemOfStatus(status)),
+      status,
+      retryAfterMs: retryAfterOf(answer, now),
+    };
   }
 
   const mime = essenceOf(headers['content-type'] ?? '');
@@ -60,13 +65,14 @@ export function sizeOf({ status, headers }: HttpAnswer): number | null {
   return length === undefined ? null : Number(length);
 }
 
+/** If-Range takes no weak ETag, and the phone's HTTP client sends only ASCII headers. */
 export function validatorOf({ headers }: HttpAnswer): string | null {
-  const { etag } = headers;
-  return etag && !etag.startsWith('W/') ? etag : (headers['last-modified'] ?? null);
+  const offered = [headers.etag, headers['last-modified']];
+  return offered.find((value) => value && !value.startsWith('W/') && isAscii(value)) ?? null;
 }
 
 /** Retry-After is seconds or a date. A date is read by the server's own clock where it gave one. */
-function waitOf({ headers }: HttpAnswer, now: number): number | undefined {
+export function retryAfterOf({ headers }: HttpAnswer, now: number): number | undefined {
   const value = headers['retry-after']?.trim() ?? '';
   const wait = /^\d+(?:\.\d+)?$/.test(value)
     ? Number(value) * SECOND_MS

@@ -1,4 +1,5 @@
 import { find } from 'linkifyjs';
+import { isAscii } from './fileName';
 import { invalidLink } from './link';
 import { addressOf, type LinkAddress } from './linkAddress';
 import { mediaExtensionsIn } from './linkName';
@@ -18,18 +19,28 @@ const PROSE_MARK =
 const HOSTLESS_SCHEME = /^\s*(?:data:\w+\/|(?:blob|javascript|magnet|mailto|tel):\S)/i;
 const WITH_SCHEME = /(?:https?|\b(?![a-z]{0,20}https?:)[a-z][a-z\d+-]{1,20}):\/\/[^\s<>"]*/gi;
 const BARE_IP = /(?:\b\d{1,3}(?:\.\d{1,3}){3}|\[[\da-f:]{2,39}\])(?::\d+)?\/[^\s<>"]*/gi;
+const HOST_AND_SLASH = /^[a-z]+:\/\/[^/]+\//i;
+const MARKUP_AFTER = /(?:\]\(https?:|\[\/[a-z]+\]).*/i;
+const SECOND_LINK = /(\.[a-z\d]{3,4})[,;]?https?:\/\/.*/i;
 
 /** Finds the link in typed, pasted or shared text, and validates it without any request. */
 export function readLink(text: string): LinkAddress {
+  const link = findLink(text);
+  if (link !== undefined) {
+    return [...link].length > MAX_LINK_LENGTH ? invalidLink('too-long') : addressOf(link);
+  }
   if (HOSTLESS_SCHEME.test(text)) return invalidLink('not-https');
-  if (text.length > MAX_TEXT_LENGTH) return invalidLink('text-too-long');
-
-  const link = findLink(text.replace(INVISIBLE, '').replace(STRAY_JOINERS, '$1').trim());
-  if (link === undefined) return invalidLink('no-link');
-  return [...link].length > MAX_LINK_LENGTH ? invalidLink('too-long') : addressOf(link);
+  return invalidLink(text.length > MAX_TEXT_LENGTH ? 'text-too-long' : 'no-link');
 }
 
-function findLink(text: string): string | undefined {
+/** The link as written, valid or not. Of several, the likeliest to be a media file. */
+export function findLink(typed: string): string | undefined {
+  if (typed.length > MAX_TEXT_LENGTH || HOSTLESS_SCHEME.test(typed)) return undefined;
+  const text = typed
+    .replace(INVISIBLE, '')
+    .replace(STRAY_JOINERS, '$1')
+    .replace(/&amp;/g, '&')
+    .trim();
   if (isLinkWithSpaces(text)) return text;
 
   const written = [...text.matchAll(WITH_SCHEME)].map((match) =>
@@ -66,17 +77,23 @@ function isLinkWithSpaces(text: string): boolean {
 
 /** Cuts off what the sentence around a link has left on its end. */
 function withoutProse(run: string, around: { alone: boolean; opener?: string }): string {
-  // A file's own name may hold any punctuation, so only what follows it is in doubt.
-  const name = run.slice(0, mediaExtensionsIn(run)[0]?.end ?? 0);
-  const rest = run.slice(name.length);
-  const tail = name && /^[^ -~]/.test(rest) ? '' : rest.split(PROSE_MARK, 1).join('');
-  const link = name + tail.replace(/(?:\]\(|[,;])https?:\/\/.*/i, '');
-
+  const link = beforeProseMark(run.replace(MARKUP_AFTER, '').replace(SECOND_LINK, '$1'));
   const found = find(link, 'url')[0];
   const trimmed = found?.start === 0 ? found.value : link.replace(/[.,;:!?')\]]{1,8}$/, '');
   const bare = withoutEmphasis(trimmed, around.opener);
   // With no sentence around it, a closing `.` or `)` can be part of a signature.
   return around.alone && !endsAsMedia(bare) ? link : bare;
+}
+
+/** A host or a file's name may hold any of the marks, so only what follows them is in doubt. */
+function beforeProseMark(run: string): string {
+  const nameEnd = mediaExtensionsIn(run)[0]?.end;
+  // Chinese and Thai put no space before the next word.
+  if (nameEnd && !isAscii(run.charAt(nameEnd))) return run.slice(0, nameEnd);
+
+  const certain = nameEnd ?? HOST_AND_SLASH.exec(run)?.[0].length ?? 0;
+  const mark = run.slice(certain).search(PROSE_MARK);
+  return mark < 0 ? run : run.slice(0, certain + mark);
 }
 
 /** Chat apps mark bold, italic, struck and code text with a pair of these. */

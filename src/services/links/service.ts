@@ -1,0 +1,98 @@
+import { SOURCES } from '@/constants/sources';
+import { actionsOf } from '@/models/downloadJob';
+import type { DownloadOffer } from '@/models/link';
+import { findLink, MAX_TEXT_LENGTH } from '@/models/linkText';
+import type { Ports, Unsubscribe } from '@/ports';
+import { createLinkState } from '@/stores/link';
+import { newId } from '@/utils/id';
+import type { ConnectionService } from '../connection';
+import type { DownloadService } from '../downloads/types';
+import type { HistoryService } from '../history/types';
+import { createChecker } from './checker';
+import type { ProbeLink } from './probe';
+
+interface Deps {
+  ports: Pick<Ports, 'clock' | 'linkProvider' | 'sharing' | 'shell'>;
+  connection: Pick<ConnectionService, 'store'>;
+  history: Pick<HistoryService, 'record'>;
+  downloads: Pick<DownloadService, 'store' | 'enqueue' | 'replaceLink'>;
+  probe: ProbeLink;
+}
+
+export type LinkService = ReturnType<typeof createLinkService>;
+
+export function createLinkService({ ports, connection, history, downloads, probe }: Deps) {
+  const store = createLinkState();
+  const checkText = createChecker({ ports, probe });
+  let pending: AbortController | undefined;
+
+  function edit(text: string) {
+    pending?.abort();
+    // One character over the limit is enough to be refused, and more would stall the field.
+    store.setState({ text: text.slice(0, MAX_TEXT_LENGTH + 1), checking: false, result: null });
+  }
+
+  /** The field has room for a link, but not for the message around it. */
+  const fill = (text: string) => edit(findLink(text) ?? text);
+
+  /** Checks any text, leaving the field alone. */
+  async function examine(text: string, signal?: AbortSignal) {
+    const result = await checkText(text, signal);
+    if (!result.available && result.kind !== 'invalid' && !signal?.aborted) {
+      const source = result.kind;
+      const displayName = SOURCES[source].name;
+      await history.record({ jobId: newId(), displayName, source, result: 'unavailable' });
+    }
+    return result;
+  }
+
+  function expiredJobFor({ file }: DownloadOffer) {
+    return Object.values(downloads.store.getState().jobs).find(
+      (job) =>
+        job.fileName === file.fileName &&
+        job.totalBytes === file.size &&
+        actionsOf(job).includes('replace-link'),
+    );
+  }
+
+  return {
+    store,
+    edit,
+    examine,
+
+    start: (): Unsubscribe =>
+      ports.sharing.subscribeToText((text) => {
+        fill(text);
+        store.setState(({ sharedInCount }) => ({ sharedInCount: sharedInCount + 1 }));
+      }),
+
+    /** False when the clipboard holds no text. */
+    async paste(): Promise<boolean> {
+      const text = (await ports.shell.readClipboard().catch(() => '')).trim();
+      if (text) fill(text);
+      return text !== '';
+    },
+
+    async check(): Promise<void> {
+      const { text, checking } = store.getState();
+      if (checking || !connection.store.getState().online) return;
+
+      pending = new AbortController();
+      const { signal } = pending;
+      store.setState({ checking: true, result: null });
+      const result = await examine(text, signal);
+      if (!signal.aborted) store.setState({ checking: false, result });
+    },
+
+    /** A fresh link to a file whose download expired carries on from the bytes already held. */
+    async download(): Promise<void> {
+      const { result } = store.getState();
+      if (!result?.available || !connection.store.getState().online) return;
+
+      edit('');
+      const expired = expiredJobFor(result.offer);
+      if (expired && (await downloads.replaceLink(expired.id, result.offer)) === 'replaced') return;
+      downloads.enqueue(result.offer);
+    },
+  };
+}
