@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
@@ -7,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { FONT_FILES } from '@/constants/theme/fonts';
 import { useApp, useStartup } from '@/hooks/app';
 import { useChosenLook } from '@/hooks/settings';
 import { Navigation } from '@/navigation/Navigation';
@@ -19,10 +17,9 @@ import type { Services } from '@/services';
 function Root() {
   const { language, crashes } = useApp();
   const { phase, retry } = useStartup();
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const wording = useStore(language.store, (state) => state.wording);
   const look = useChosenLook();
-  if (phase === 'starting' || !wording || !(fontsLoaded || fontError)) return null;
+  if (phase === 'starting' || !wording) return null;
 
   // Set here and not through I18nManager, so that a change of language needs no restart.
   const { direction } = wording;

@@ -15,9 +15,9 @@ export interface StatusFolderPort {
   pick(hintUri: string): Promise<string | null>;
   /** Document URIs of all children, subfolders too. Rejects with `grant-lost`. */
   list(folderUri: string): Promise<string[]>;
-  /** 0 for an empty file, a missing one or a folder. Blocks JavaScript on a phone. */
+  /** 0 for an empty or a missing file. Blocks JavaScript on a phone. */
   size(fileUri: string): Promise<number>;
-  /** Milliseconds, or null for a missing file. Blocks JavaScript on a phone. */
+  /** Milliseconds, or null for a folder or a missing file. Blocks JavaScript on a phone. */
   modifiedAt(fileUri: string): Promise<number | null>;
 }
 

@@ -1,4 +1,6 @@
+import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
+import { FONT_FILES } from '@/constants/theme/fonts';
 import { useApp } from './useApp';
 
 export function useStartup() {
@@ -7,7 +9,7 @@ export function useStartup() {
 
   useEffect(() => {
     if (phase === 'starting') {
-      lifecycle.prepare().then(
+      Promise.all([lifecycle.prepare(), loadAsync(FONT_FILES)]).then(
         () => setPhase('ready'),
         () => setPhase('failed'),
       );
