@@ -33,6 +33,7 @@ export interface PromptRequest {
   initial: string;
   /** Shown after the text, such as an extension. */
   suffix?: string;
+  inputMode?: 'url';
   action: string;
   /** What is wrong with the text, or null. Runs as it is typed. */
   validate(text: string): string | null;

@@ -13,6 +13,7 @@ export function Prompt({
   label,
   initial,
   suffix,
+  inputMode,
   validate,
   submit,
   onClosed,
@@ -44,6 +45,9 @@ export function Prompt({
         selectTextOnFocus
         enterKeyHint="done"
         submitBehavior="submit"
+        inputMode={inputMode}
+        autoCapitalize="none"
+        autoCorrect={false}
         label={label}
         placeholder={label}
         value={text}
