@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip } from '@/components/Chips';
 import { EditionSwitch } from '@/components/EditionSwitch';
+import { Icon } from '@/components/Icon';
+import { Label } from '@/components/Label';
+import { Tappable } from '@/components/Tappable';
 import { useDialogs } from '@/hooks/overlay';
 import { useSetting } from '@/hooks/settings';
 import { useAccounts } from '@/hooks/statuses';
@@ -16,6 +18,7 @@ export function AccountBar() {
   const dialogs = useDialogs();
   const accounts = useAccounts(useSetting('edition'));
   const single = useSetting('allAccounts') ? undefined : accounts.find(({ shown }) => shown);
+  const several = accounts.length > 1;
 
   const openMenu = () =>
     dialogs.sheet({
@@ -27,15 +30,16 @@ export function AccountBar() {
 
   return (
     <View style={styles.bar}>
-      <View style={styles.editions}>
-        <EditionSwitch />
+      <View style={several ? styles.editionsBeside : styles.editionsAlone}>
+        <EditionSwitch short={several} />
       </View>
-      {accounts.length > 1 && (
-        <Chip
-          label={single?.name ?? t('accounts.all')}
-          trailingIcon="chevron-down"
-          onPress={openMenu}
-        />
+      {several && (
+        <Tappable accessibilityHint={t('accounts.show')} onPress={openMenu} style={styles.account}>
+          <Label variant="smallStrong" numberOfLines={1} style={styles.name}>
+            {single?.name ?? t('accounts.all')}
+          </Label>
+          <Icon name="chevron-down" size={16} />
+        </Tappable>
       )}
     </View>
   );

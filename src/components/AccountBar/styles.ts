@@ -1,13 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { SPACE } from '@/constants/theme';
+import { SPACE, TOUCH_TARGET } from '@/constants/theme';
 
 export const styles = StyleSheet.create({
-  bar: {
+  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, paddingHorizontal: SPACE.md },
+  editionsAlone: { flex: 1, maxWidth: 400 },
+  editionsBeside: { maxWidth: '100%' },
+  account: {
+    flexBasis: 80,
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-    paddingHorizontal: SPACE.md,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACE.xs,
   },
-  editions: { maxWidth: '100%' },
+  name: { flexShrink: 1 },
 });

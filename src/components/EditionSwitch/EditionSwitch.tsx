@@ -5,17 +5,21 @@ import { useSetting } from '@/hooks/settings';
 import { useFolderActions } from '@/hooks/statuses';
 import { EDITION_IDS } from '@/models/settings';
 
-const OPTIONS = EDITION_IDS.map((value) => ({ value, label: EDITIONS[value].name }));
-
-export function EditionSwitch() {
+/** `short` makes room for the account menu beside it. */
+export function EditionSwitch({ short }: { short?: boolean }) {
   const { t } = useTranslation();
   const { switchEdition } = useFolderActions();
   const edition = useSetting('edition');
+  const options = EDITION_IDS.map((value) => ({
+    value,
+    label: short && value === 'business' ? t('accounts.businessShort') : EDITIONS[value].name,
+  }));
+
   return (
     <Chips
       role="radio"
       label={t('accounts.edition')}
-      options={OPTIONS}
+      options={options}
       value={edition}
       onChange={switchEdition}
     />

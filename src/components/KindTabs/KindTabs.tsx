@@ -32,7 +32,7 @@ export function KindTabs({ value, counts, onChange }: KindTabsProps) {
             onPress={() => onChange(kind)}
             style={styles.tab}
           >
-            <Label variant="bodyStrong" tone={active ? 'ink' : 'inkSoft'}>
+            <Label variant="smallStrong" tone={active ? 'ink' : 'inkSoft'}>
               {name}
             </Label>
             <Label variant="small" tone="inkSoft">

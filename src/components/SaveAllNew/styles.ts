@@ -3,6 +3,7 @@ import { themedStyles } from '@/hooks/theme';
 
 export const useStyleSheet = themedStyles((colors) => ({
   place: {
+    flexGrow: 1,
     minHeight: TOUCH_TARGET,
     maxWidth: '100%',
     flexDirection: 'row',
@@ -10,8 +11,9 @@ export const useStyleSheet = themedStyles((colors) => ({
     gap: SPACE.xs,
   },
   pill: {
+    flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: 12,
     paddingVertical: 10,
     borderRadius: RADIUS.md,
     backgroundColor: colors.accent,

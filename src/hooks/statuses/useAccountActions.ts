@@ -37,11 +37,17 @@ export function useAccountActions() {
   async function openMenu(account: Account) {
     const action = await dialogs.choose<(account: Account) => Promise<unknown>>({
       title: account.name,
-      message: pathOf(account.uri),
+      // Zero-width spaces let the path wrap between its folders.
+      message: pathOf(account.uri).replaceAll('/', '/\u200b'),
       choices: [
         { value: rename, label: t('common.rename'), icon: 'pencil-outline' },
         { value: folders.regrant, label: t('accounts.regrant'), icon: 'folder-open-outline' },
-        { value: forget, label: t('accounts.forget'), icon: 'close', destructive: true },
+        {
+          value: forget,
+          label: t('accounts.forgetThis'),
+          icon: 'person-remove-outline',
+          destructive: true,
+        },
       ],
     });
     await action?.(account);

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccountBar } from '@/components/AccountBar';
+import { HideSaved } from '@/components/HideSaved';
 import { IconButton } from '@/components/IconButton';
 import { KindTabs } from '@/components/KindTabs';
 import { MediaGrid } from '@/components/MediaGrid';
@@ -14,8 +15,7 @@ import { StatusesEmpty } from '@/components/StatusesEmpty';
 import { StatusNotices } from '@/components/StatusNotices';
 import { StatusTile } from '@/components/StatusTile';
 import { useIsSelecting, useMultiSelect } from '@/hooks/media';
-import { useChangeSettings, useSetting } from '@/hooks/settings';
-import { useRefresh, useStatusGrids } from '@/hooks/statuses';
+import { useRefresh, useShownFolders, useStatusGrids } from '@/hooks/statuses';
 import type { MediaKind } from '@/models/media';
 import { statusKey } from '@/models/statusList';
 import { styles } from './styles';
@@ -23,10 +23,9 @@ import { styles } from './styles';
 export function StatusesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const changeSettings = useChangeSettings();
-  const hideSaved = useSetting('hideSaved');
   const { refreshing, refresh } = useRefresh();
   const [kind, setKind] = useState<MediaKind>('image');
+  const folders = useShownFolders();
   const grids = useStatusGrids();
   const selection = useMultiSelect(grids.all, statusKey);
   const selecting = useIsSelecting(selection);
@@ -38,12 +37,7 @@ export function StatusesScreen() {
         <SelectionHeader selection={selection} items={shown} />
       ) : (
         <TopBar title={t('tabs.Statuses')}>
-          <IconButton
-            icon="eye-off-outline"
-            label={t('statuses.hideSaved')}
-            checked={hideSaved}
-            onPress={() => changeSettings({ hideSaved: !hideSaved })}
-          />
+          <HideSaved />
           <IconButton
             icon="checkmark-circle-outline"
             label={t('media.select')}
@@ -67,7 +61,7 @@ export function StatusesScreen() {
         items={shown}
         Tile={StatusTile}
         selection={selection}
-        scrollKey={kind}
+        scrollKey={[kind, ...folders.map(({ uri }) => uri)].join()}
         refreshing={refreshing}
         onRefresh={refresh}
         onOpen={({ uri }) =>
