@@ -1,13 +1,16 @@
 import { StyleSheet } from 'react-native';
 import { COLUMN_WIDTH, OVER_MEDIA, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/theme';
 
+// Denser than the veil, so that coloured labels keep their contrast over a white photo.
+const BAR_GROUND = `${OVER_MEDIA.stage}D4`;
+
 export const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: OVER_MEDIA.stage },
   pager: { flex: 1, overflow: 'hidden' },
   fill: { ...StyleSheet.absoluteFill },
   video: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
 
-  bar: { position: 'absolute', zIndex: 1, width: '100%', backgroundColor: OVER_MEDIA.veil },
+  bar: { position: 'absolute', zIndex: 1, width: '100%', backgroundColor: BAR_GROUND },
   topBar: { top: 0 },
   bottomBar: { bottom: 0 },
   titleRow: {

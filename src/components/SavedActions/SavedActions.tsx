@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { BarAction } from '@/components/ActionBar';
 import { useDelete, useSetFavourite } from '@/hooks/library';
-import { useShareActions } from '@/hooks/sharing/useShareActions';
+import { useShareActions } from '@/hooks/sharing';
 import { fileOf, type SavedMedia } from '@/models/savedMedia';
 
 interface SavedActionsProps {

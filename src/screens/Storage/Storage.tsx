@@ -1,9 +1,37 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '@/components/EmptyState';
 import { Screen, TopBar } from '@/components/Screen';
+import { SPACE } from '@/constants/theme';
+import { useHistoryEntries } from '@/hooks/library';
+import { HistoryHeading } from './HistoryHeading';
+import { HistoryRow } from './HistoryRow';
+import { styles } from './styles';
+import { Usage } from './Usage';
 
 export function StorageScreen() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const entries = useHistoryEntries();
+
   return (
     <Screen>
-      <TopBar title="Storage" />
+      <TopBar back title={t('storage.title')} />
+      <FlashList
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item }) => <HistoryRow entry={item} />}
+        ListHeaderComponent={
+          <>
+            <Usage />
+            <HistoryHeading />
+          </>
+        }
+        ListHeaderComponentStyle={styles.cards}
+        ListEmptyComponent={<EmptyState drawing="history" text={t('storage.noHistory')} />}
+        contentContainerStyle={[styles.column, { paddingBottom: bottom + SPACE.lg }]}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,2 @@
+export * from './StorageSummary';
+export * from './SourceTotals';

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconTile } from '@/components/IconTile';
+import { Label } from '@/components/Label';
+import { useFormats } from '@/hooks/language';
+import type { HistoryEntry } from '@/models/history';
+import { styles } from './styles';
+
+const MARKS = {
+  done: { icon: 'checkmark', tone: 'good' },
+  failed: { icon: 'alert-circle-outline', tone: 'bad' },
+  cancelled: { icon: 'close', tone: 'inkSoft' },
+  unavailable: { icon: 'ban-outline', tone: 'accentInk' },
+} as const;
+
+export function HistoryRow({ entry: { displayName, result, at } }: { entry: HistoryEntry }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (
+    <View accessible testID="history-entry" style={styles.entry}>
+      <IconTile {...MARKS[result]} />
+      <View style={styles.entryText}>
+        <Label variant="smallStrong" numberOfLines={1} ellipsizeMode="middle">
+          {displayName}
+        </Label>
+        <View style={styles.outcome}>
+          <Label variant="captionStrong" tone={MARKS[result].tone}>
+            {t(`storage.result.${result}`)}
+          </Label>
+          <Label variant="caption" tone="inkSoft">
+            {formats.dateTime(at)}
+          </Label>
+        </View>
+      </View>
+    </View>
+  );
+}
