@@ -1,9 +1,35 @@
-import { Screen, TopBar } from '@/components/Screen';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { CurrentJobs } from '@/components/CurrentJobs';
+import { LinkForm } from '@/components/LinkForm';
+import { NetworkNotice } from '@/components/NetworkNotice';
+import { Notice } from '@/components/Notice';
+import { Page, Screen, TopBar } from '@/components/Screen';
+import { useDockClearance } from '@/hooks/overlay';
 
 export function LinkScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const clearance = useDockClearance();
+
   return (
     <Screen>
-      <TopBar title="Link" />
+      <TopBar title={t('link.title')}>
+        <Button
+          compact
+          variant="quiet"
+          icon="list-outline"
+          label={t('link.queue')}
+          onPress={() => navigation.navigate('Downloads')}
+        />
+      </TopBar>
+      <Page clearance={clearance}>
+        <NetworkNotice />
+        <LinkForm />
+        <CurrentJobs />
+        <Notice tone="plain" icon="hand-left-outline" text={t('common.responsibility')} />
+      </Page>
     </Screen>
   );
 }

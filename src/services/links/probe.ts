@@ -3,6 +3,7 @@ import { invalidLink, type LinkProblem, type Probe } from '@/models/link';
 import { addressOf } from '@/models/linkAddress';
 import { readAnswer } from '@/models/linkAnswer';
 import { errorCodeOf, type Ports } from '@/ports';
+import { createDeadline } from '../deadline';
 import { createHeadersClient, type HeadersRequest } from './headersClient';
 
 export const CHECK_TIMEOUT_MS = 15 * SECOND_MS;
@@ -66,21 +67,9 @@ export function createProbe({ ports }: { ports: Pick<Ports, 'http' | 'clock'> })
   }
 
   return async (url, { signal, method } = {}) => {
-    if (signal?.aborted) return invalidLink('connection-lost');
-
-    const controller = new AbortController();
-    const stop = () => controller.abort();
-    // The phone's fetch drops an abort's reason.
-    let timedOut = false;
-    const cancelTimer = ports.clock.after(CHECK_TIMEOUT_MS, () => {
-      timedOut = true;
-      stop();
-    });
-    signal?.addEventListener('abort', stop);
-
-    const probe = await headThenGet(url, method === 'GET', controller.signal);
-    cancelTimer();
-    signal?.removeEventListener('abort', stop);
-    return timedOut ? invalidLink('timeout') : probe;
+    const deadline = createDeadline(ports.clock, CHECK_TIMEOUT_MS, signal);
+    const probe = await headThenGet(url, method === 'GET', deadline.signal);
+    deadline.release();
+    return deadline.hasPassed() ? invalidLink('timeout') : probe;
   };
 }

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { useJobAction, useJobPhase } from '@/hooks/downloads';
+import { actionsOf, type DownloadJob, type JobAction, type JobPhase } from '@/models/downloadJob';
+import { JobHeading } from './JobHeading';
+import { JobProgress } from './JobProgress';
+import { useStyleSheet } from './styles';
+
+type Mark = Parameters<typeof IconTile>[0];
+
+const WORKING: Mark = { icon: 'arrow-down' };
+const HELD_UP: Partial<Record<JobPhase, Mark>> = {
+  queued: { icon: 'time-outline', tone: 'inkSoft' },
+  paused: { icon: 'pause-outline', tone: 'inkSoft' },
+  offline: { icon: 'cloud-offline-outline', tone: 'inkSoft' },
+  'needs-wifi': { icon: 'wifi-outline', tone: 'inkSoft' },
+  retrying: { icon: 'refresh' },
+  failed: { icon: 'alert-circle-outline', tone: 'bad' },
+};
+
+const ACTION_ICONS: Partial<Record<JobAction, IconName>> = { pause: 'pause', resume: 'play' };
+
+export function OpenJob({ job }: { job: DownloadJob }) {
+  const { t } = useTranslation();
+  const styles = useStyleSheet();
+  const phase = useJobPhase(job);
+  const perform = useJobAction();
+  const failed = phase === 'failed';
+  const actions = actionsOf(job);
+  const control = (action: JobAction) => ({
+    label: t(`downloads.action.${action}`),
+    onPress: () => perform(action, job),
+  });
+
+  return (
+    <Card testID="job" role="group" aria-label={job.fileName} style={styles.open}>
+      <View style={styles.row}>
+        <IconTile {...(HELD_UP[phase] ?? WORKING)} />
+        <JobHeading job={job} />
+      </View>
+      <View style={styles.controls}>
+        <JobProgress job={job} />
+        {!failed &&
+          actions.map((action) => (
+            <IconButton
+              // Pause and Resume share a key, so that the focus stays as one becomes the other.
+              key={action === 'cancel' ? action : 'toggle'}
+              icon={ACTION_ICONS[action] ?? 'close'}
+              style={styles.round}
+              {...control(action)}
+            />
+          ))}
+      </View>
+      {failed && (
+        <View style={styles.remedies}>
+          {actions.map((action, index) => (
+            <Button
+              key={action}
+              compact
+              variant={index === 0 ? 'tonal' : 'neutral'}
+              style={styles.remedy}
+              {...control(action)}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+export * from './useClearFinished';
+export * from './useEndedJobToasts';
+export * from './useJobAction';
+export * from './useJobs';
+export * from './useJobStatus';

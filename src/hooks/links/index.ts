@@ -1,0 +1,3 @@
+export * from './useLink';
+export * from './useLinkActions';
+export * from './useRefusalText';
