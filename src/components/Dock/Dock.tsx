@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { AdBanner } from '@/components/AdBanner';
 import { useApp } from '@/hooks/app';
+import { useActiveJobCount } from '@/hooks/downloads';
 import type { TabRoutes } from '@/models/routes';
 import { DockTab } from './DockTab';
 import { useStyleSheet } from './styles';
@@ -19,6 +20,7 @@ export function Dock({ state, descriptors, navigation, insets }: BottomTabBarPro
   const { t } = useTranslation();
   const styles = useStyleSheet();
   const { chrome } = useApp();
+  const activeJobs = useActiveJobCount();
   const uncovered = useIsFocused();
   const current = state.routes[state.index];
   if (!current) return null;
@@ -42,7 +44,7 @@ export function Dock({ state, descriptors, navigation, insets }: BottomTabBarPro
             key={route.key}
             name={route.name as keyof TabRoutes}
             active={route === current}
-            badge={0}
+            badge={route.name === 'Link' ? activeJobs : 0}
             onPress={() => {
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
               navigation.navigate(route.name);
