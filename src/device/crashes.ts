@@ -2,7 +2,7 @@ import type { CrashCode } from '@/models/telemetry';
 import type { ShellPort } from '@/ports';
 
 declare const HermesInternal: {
-  enablePromiseRejectionTracker(options: {
+  enablePromiseRejectionTracker?(options: {
     allRejections: boolean;
     onUnhandled(): void;
     onHandled(): void;
@@ -24,7 +24,7 @@ export function watchForCrashes(): ShellPort['subscribeToCrashes'] {
 
   // Hermes holds one tracker. React Native takes it for LogBox in a debug build, and only there.
   if (!__DEV__) {
-    HermesInternal.enablePromiseRejectionTracker({
+    HermesInternal.enablePromiseRejectionTracker?.({
       allRejections: true,
       onUnhandled: () => report('unhandled-rejection'),
       onHandled() {},

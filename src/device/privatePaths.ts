@@ -4,7 +4,7 @@ import { PortError, type PrivatePath } from '@/ports';
 const ROOTS = { cache: Paths.cache.uri, documents: Paths.document.uri };
 
 // Java's URI parser rejects raw brackets, and Android finds no MIME type behind other punctuation.
-function encodeSegment(name: string): string {
+export function encodeName(name: string): string {
   if (/^\.{0,2}$|[/\\]/.test(name)) throw new PortError('outside-app-folders');
   return encodeURIComponent(name).replace(
     /[!'()*~]/g,
@@ -13,7 +13,7 @@ function encodeSegment(name: string): string {
 }
 
 const uriOf = ([root, ...segments]: PrivatePath) =>
-  ROOTS[root] + segments.map(encodeSegment).join('/');
+  ROOTS[root] + segments.map(encodeName).join('/');
 
 export const fileAt = (path: PrivatePath) => new File(uriOf(path));
 

@@ -1,9 +1,11 @@
-import { Directory } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { Album, Asset } from 'expo-media-library';
 import { APP_NAME, GALLERY_FOLDERS } from '@/constants/sources';
+import { freeName } from '@/models/fileName';
 import type { MediaKind } from '@/models/media';
 import { PortError, type GalleryFile, type PrivatePath } from '@/ports';
-import { existingFileAt } from '../privatePaths';
+import { succeeds } from '../errors';
+import { encodeName, existingFileAt } from '../privatePaths';
 import type { Albums } from './albums';
 import { findRow, rowNumberOf } from './rows';
 
@@ -58,14 +60,19 @@ async function newRow(album: Album, startedAt: number, matches: (row: GalleryFil
 async function moveToMovies(albums: Albums, added: GalleryFile) {
   const file = await albums.fileOf(added.uri);
   const origin = file.parentDirectory;
-  const volume = origin.parentDirectory.parentDirectory;
+  const target = new Directory(origin.parentDirectory.parentDirectory, GALLERY_FOLDERS.video);
   // Expo refuses a shared path that does not exist yet, so the parent has to make it.
-  const movies = new Directory(volume, GALLERY_FOLDERS.video).parentDirectory;
-  await file.move(movies.createDirectory(APP_NAME));
-  const moved = await albums.rowOf(file);
-  if (moved) return moved;
+  target.parentDirectory.createDirectory(APP_NAME);
 
-  // A file with no row would show in no gallery.
-  await file.move(origin);
+  // An earlier install's file can hold the name. `exists` would deny it, as it is not readable.
+  const isTaken = (name: string) => Boolean(new File(target.uri + encodeName(name)).size);
+  file.rename(freeName(added.name, isTaken));
+  if (await succeeds(() => file.move(target))) {
+    const moved = await albums.rowOf(file);
+    if (moved) return moved;
+    // A file with no row would show in no gallery.
+    await file.move(origin);
+  }
+  file.rename(added.name);
   return albums.rowOf(file);
 }
