@@ -1,0 +1,83 @@
+import { describe, expect, it, vi } from 'vitest';
+import { toPortError } from '@/device/errors';
+import { BackgroundTaskResult } from '../../fakes/libraries/tasks';
+import { defineBackgroundTask, startAndroidPhone } from '../androidPhone';
+import { putStatus, startServerForFile } from '../phones';
+
+const server = await startServerForFile();
+
+describe('the Android adapters', () => {
+  it.each([
+    ['Unable to resolve host "certificate.example": No address associated', 'host-not-found'],
+    ['Failed to connect to certificate.example/192.0.2.1:443', 'connection'],
+    ['Hostname a.example not verified:\n    certificate: sha256/x', 'certificate'],
+    ['javax.net.ssl.SSLHandshakeException: Chain validation failed', 'certificate'],
+    ['javax.net.ssl.SSLHandshakeException: connection closed', 'connection'],
+    ['Read error: ssl=0x7b: I/O error during system call, Connection reset by peer', 'connection'],
+    ['unexpected end of stream on https://a.example/ENOSPC/HTTP%20404', 'connection'],
+    ['write failed: ENOSPC (No space left on device)', 'no-space'],
+  ])('read %j as %s', (reason, code) => {
+    const error = toPortError(new Error(`Unable to download a file: ${reason}`), 'connection');
+    expect(error).toMatchObject({ code, message: code });
+  });
+
+  it("read a status's size and time with five provider queries", async () => {
+    const phone = startAndroidPhone();
+    const { uri } = putStatus(phone, 'a.jpg', 'bytes');
+    await phone.ports.statusFolders.size(uri);
+    await phone.ports.statusFolders.modifiedAt(uri);
+    expect(phone.calls.providerQueries).toBe(5);
+  });
+
+  it('release each download task, however it ends', async () => {
+    const { ports, controls } = startAndroidPhone({}, [server.ca]);
+    const endings = [{ body: 'bytes' }, { status: 404 }, { body: 'bytes', holdAt: 2 }];
+    const results = endings.map((habits, index) => {
+      const stopper = new AbortController();
+      const run = ports.transfer.run({
+        url: server.serve(`/${index}.mp4`, habits).url,
+        to: ['documents', `${index}.part`],
+        offset: 0,
+        headers: {},
+        signal: stopper.signal,
+        onProgress: (done, total) => done !== total && stopper.abort(),
+      });
+      return run.catch(() => 'failed');
+    });
+
+    expect(await Promise.all(results)).toEqual(['ended', 'failed', 'stopped']);
+    expect(controls.seen.unreleasedDownloads).toBe(0);
+  });
+
+  it('run no reachability test', () => {
+    const { ports, controls } = startAndroidPhone();
+    ports.connection.subscribe(() => {});
+    expect(controls.seen.reachabilityTests).toBe(0);
+  });
+
+  it('leave an unchanged schedule running, and tell Android how the task went', async () => {
+    const { ports, controls } = startAndroidPhone();
+    defineBackgroundTask(vi.fn().mockResolvedValueOnce(undefined).mockRejectedValue(new Error()));
+    await ports.background.schedule(60);
+    await ports.background.schedule(60);
+
+    expect(controls.seen.taskRegistrations).toBe(1);
+    expect(await controls.runBackgroundTasks()).toEqual([BackgroundTaskResult.Success]);
+    expect(await controls.runBackgroundTasks()).toEqual([BackgroundTaskResult.Failed]);
+  });
+
+  it("pass an uncaught error on to React Native's own handler", () => {
+    const { ports, controls } = startAndroidPhone();
+    ports.shell.subscribeToCrashes(() => {});
+    controls.crash('uncaught-error');
+    expect(controls.fatalErrors).toHaveLength(1);
+  });
+
+  it('do without a window in the background', () => {
+    const { ports, controls } = startAndroidPhone();
+    controls.closeWindow();
+    ports.shell.keepAwake(true);
+    ports.shell.setWindowColor('#17140F');
+    expect(controls.seen).toMatchObject({ keptAwake: false, windowColor: null });
+  });
+});

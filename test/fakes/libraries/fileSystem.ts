@@ -1,0 +1,2 @@
+export { DownloadTask } from './downloadTask';
+export { Directory, File, FileMode, Paths } from './paths';
