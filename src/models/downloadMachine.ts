@@ -118,9 +118,8 @@ function nextInRun(job: DownloadJob, event: RunEvent, now: number): DownloadJob 
     case 'setback':
       return afterSetback(job, event, now);
     case 'interrupted':
-      if (job.resumable) return moved(job, 'queued');
-      return job.doneBytes === job.totalBytes
-        ? { ...moved(job, 'queued'), fetched: true }
+      return job.resumable || job.fetched
+        ? moved(job, 'queued')
         : failed(job, 'connection-lost', now);
   }
 }
@@ -151,8 +150,10 @@ function underHold(job: DownloadJob, hold: QueueHold | null, now: number): Downl
 }
 
 function measured(job: DownloadJob, heldBytes: number): DownloadJob {
-  if (isClosed(job) || heldBytes === job.doneBytes) return job;
-  return { ...job, doneBytes: heldBytes, fetched: false };
+  // A file that is never resumed comes from one answer, so its full size shows it to be whole.
+  const fetched = heldBytes === job.totalBytes && (job.fetched || !job.resumable);
+  if (isClosed(job) || (heldBytes === job.doneBytes && fetched === job.fetched)) return job;
+  return { ...job, doneBytes: heldBytes, fetched };
 }
 
 function retried(job: DownloadJob): DownloadJob {

@@ -16,11 +16,12 @@ const CONTAINERS = new Map([
   ['ogm', ['ogv']],
 ]);
 
-// Real openings that the library lacks, from the file's fifth byte on.
+// Openings that the library lacks, or cannot tell from another format's.
 const OTHER_SIGNATURES = [
-  { opening: /^ftyp(?:hei[xms]|hev[cxms])/, extension: 'heic' },
-  { opening: /^ftyp(?:msf1|mif2)/, extension: 'heif' },
-  { opening: /^(?:skip|junk|pnot|styp|uuid)/, extension: 'mp4' },
+  { opening: /^[^]{4}ftyp(?:hei[xms]|hev[cxms])/, extension: 'heic' },
+  { opening: /^[^]{4}ftyp(?:msf1|mif2)/, extension: 'heif' },
+  { opening: /^[^]{4}(?:skip|junk|pnot|styp|uuid)/, extension: 'mp4' },
+  { opening: /^\x1a\x45\xdf\xa3[^]{0,48}webm/, extension: 'webm' },
 ];
 
 // Every photo and video format has one in its header, and text has none.
@@ -36,7 +37,7 @@ export function typeOfBytes(
   const text = String.fromCharCode(...leading);
   if (!BINARY_BYTE.test(text)) return WEB_PAGE.test(text) ? 'web-page' : 'not-media';
 
-  const other = OTHER_SIGNATURES.find(({ opening }) => opening.test(text.slice(4)));
+  const other = OTHER_SIGNATURES.find(({ opening }) => opening.test(text));
   const extensions = other ? [other.extension] : filetypeextension(leading);
   const types = extensions.flatMap((extension) => mediaTypeOfName(`file.${extension}`) ?? []);
   const contained = extensions.flatMap((extension) => CONTAINERS.get(extension) ?? []);

@@ -2,7 +2,7 @@ import { parse as parseContentRange } from 'content-range';
 import { KIB, SECOND_MS } from '@/constants/limits';
 import type { DownloadJob } from '@/models/downloadJob';
 import type { Probe, RemoteFile } from '@/models/link';
-import { readAnswer, sizeOf, validatorOf } from '@/models/linkAnswer';
+import { problemOfStatus, retryAfterOf, sizeOf, validatorOf } from '@/models/linkAnswer';
 import type { HttpAnswer } from '@/ports';
 import { createDeadline } from '../deadline';
 import type { DownloadDeps } from './context';
@@ -47,7 +47,8 @@ export function createRemote({ ports, probe }: DownloadDeps, signal?: AbortSigna
         ports.http.range({ ...request, signal }),
       );
       if (answer.status >= 400 && !RANGE_REFUSALS.includes(answer.status)) {
-        throw refusalOf(readAnswer(file.finalUrl, answer, ports.clock.now()));
+        const wait = retryAfterOf(answer, ports.clock.now());
+        throw new DownloadError(problemOfStatus(answer.status), wait);
       }
       if (!isPieceOf(file, answer, first)) return false;
 
@@ -73,12 +74,8 @@ export function isPieceOf(file: RemoteFile, answer: HttpAnswer, first: number): 
 }
 
 function fileOf(found: Probe): RemoteFile {
-  if (found.kind !== 'direct') throw refusalOf(found);
-  return found.file;
-}
-
-function refusalOf(found: Probe): DownloadError {
-  return found.kind === 'invalid'
-    ? new DownloadError(found.problem, found.retryAfterMs)
-    : new DownloadError('bad-redirect');
+  if (found.kind === 'direct') return found.file;
+  if (found.kind === 'invalid') throw new DownloadError(found.problem, found.retryAfterMs);
+  // It has come to lead to a platform, which is never requested.
+  throw new DownloadError('bad-redirect');
 }

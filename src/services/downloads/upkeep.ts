@@ -3,7 +3,7 @@ import type { HistoryEntry } from '@/models/history';
 import type { DownloadContext } from './context';
 
 function needsBytes(job: DownloadJob | undefined): boolean {
-  if (!job || isClosed(job)) return false;
+  if (!job || isClosed(job) || job.error === 'too-large') return false;
   return job.resumable || job.fetched || job.state === 'running';
 }
 

@@ -1,5 +1,4 @@
 import { MAX_DOWNLOAD_BYTES, MIB } from '@/constants/limits';
-import { isAscii } from '@/models/fileName';
 import type { RemoteFile } from '@/models/link';
 import { PortError } from '@/ports';
 import { DownloadError } from '../failure';
@@ -48,15 +47,13 @@ export async function transfer(run: Run, file: RemoteFile, part: PartFile): Prom
     });
   }
 
-  // Android throws on a header that is not ASCII.
-  const condition = resuming && file.validator && isAscii(file.validator) && file.validator;
   run.signal.addEventListener('abort', stop);
   try {
     const result = await run.ports.transfer.run({
       url: file.finalUrl,
       to: part.path,
       offset: part.size,
-      headers: condition ? { 'If-Range': condition } : {},
+      headers: resuming && file.validator ? { 'If-Range': file.validator } : {},
       signal: connection.signal,
       onProgress,
     });
