@@ -1,6 +1,6 @@
 import { checkRename } from '@/models/fileName';
 import type { RemovalSummary, RenameOutcome } from '@/models/library';
-import type { SavedMedia } from '@/models/savedMedia';
+import { originNameOf, type SavedMedia } from '@/models/savedMedia';
 import { inChunks } from './chunks';
 import type { LibraryContext } from './context';
 import { CHANGES_PER_WRITE } from './gallery/reconciler';
@@ -66,7 +66,9 @@ export async function remove(
     const statuses = gone.filter((media) => media.source === 'messaging' || media.adopted);
     await ledger.note({
       media: { remove: gone.map((media) => media.id) },
-      deletes: { put: statuses.map((media) => ({ id: media.originHash })) },
+      deletes: {
+        put: statuses.map((media) => ({ id: media.originHash, name: originNameOf(media) })),
+      },
     });
   }
 

@@ -30,6 +30,7 @@ export function createLibraryService({ ports }: { ports: LibraryPorts }): Librar
       if (ledger.journal.size > 0) await reconciler.attempt();
       // An open entry may still need its staged file, to recognise its copy in the gallery.
       if (ledger.journal.size === 0) await sweepStaging(ports);
+      await catalog.prepare(ports.shell);
       publish({ loaded: true });
     }));
   }
@@ -49,6 +50,7 @@ export function createLibraryService({ ports }: { ports: LibraryPorts }): Librar
       (waitingReconcile ??= inTurn(async () => {
         waitingReconcile = undefined;
         await reconciler.attempt();
+        await catalog.prepare(ports.shell);
       })),
 
     saveStatuses: (items, options) => load().then(() => saveStatuses(items, options)),

@@ -10,7 +10,14 @@ export interface Entry {
   sortKey: string;
 }
 
-export type Comparison = (a: Entry, b: Entry) => number;
+type Comparison = (a: Entry, b: Entry) => number;
+
+export interface Ordering {
+  /** No two records compare equal, so an order never depends on how it was reached. */
+  compare: Comparison;
+  /** A number that never falls along the order. Only equal ranks need comparing. */
+  rank(entry: Entry): number;
+}
 
 // Letters that sort with a plain one, though Unicode does not split them into letter and accent.
 const PLAIN_LETTERS: Record<string, string> = { æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd' };
@@ -44,9 +51,20 @@ const byName: Comparison = (a, b) => {
 
 const byDate: Comparison = (a, b) => a.media.createdAt - b.media.createdAt || byName(a, b);
 
-/** No two records compare equal, so an order never depends on how it was reached. */
-export const COMPARISONS: Record<LibraryQuery['sort'], Comparison> = {
-  name: byName,
-  date: byDate,
-  size: (a, b) => a.media.sizeBytes - b.media.sizeBytes || byDate(a, b),
+const bySize: Comparison = (a, b) => a.media.sizeBytes - b.media.sizeBytes || byDate(a, b);
+
+/** Seven bits for each of the key's first seven characters, up to the first beyond ASCII. */
+function nameRank({ sortKey }: Entry): number {
+  let rank = 0;
+  for (let at = 0, code = 0; at < 7; at += 1) {
+    if (code < 127) code = Math.min(sortKey.charCodeAt(at) || 0, 127);
+    rank = rank * 128 + code;
+  }
+  return rank;
+}
+
+export const ORDERINGS: Record<LibraryQuery['sort'], Ordering> = {
+  name: { compare: byName, rank: nameRank },
+  date: { compare: byDate, rank: (entry) => entry.media.createdAt },
+  size: { compare: bySize, rank: (entry) => entry.media.sizeBytes },
 };

@@ -6,13 +6,16 @@ import { createShelves } from './shelves';
 
 export type Catalog = ReturnType<typeof createCatalog>;
 
-/** Every record in memory, indexed so that no change or look-up has to walk them all. */
+/**
+ * Every record in memory, indexed so that no change or look-up has to walk them all. Only `find`,
+ * `isSaved`, `select` and `totals` leave out the hidden ones.
+ */
 export function createCatalog() {
   const entries = new Map<string, Entry>();
   const byHash = createGroups<SavedMedia>();
-  // These three hold only the records whose file is present.
   const byName = createGroups<SavedMedia>();
   const byOriginName = createGroups<SavedMedia>();
+  const hidden = new Set<SavedMedia>();
   const shelves = createShelves();
 
   function remove(id: string): void {
@@ -21,10 +24,9 @@ export function createCatalog() {
     const { media } = entry;
     entries.delete(id);
     byHash.remove(media.originHash, media);
-    if (!isPresent(media)) return;
     byName.remove(entry.searchKey, media);
     if (media.originName) byOriginName.remove(media.originName, media);
-    shelves.remove(entry);
+    if (!hidden.delete(media)) shelves.remove(entry);
   }
 
   function set(id: string, media: SavedMedia): void {
@@ -32,13 +34,12 @@ export function createCatalog() {
     const entry = entryOf(media);
     entries.set(id, entry);
     byHash.add(media.originHash, media);
-    if (!isPresent(media)) return;
     byName.add(entry.searchKey, media);
     if (media.originName) byOriginName.add(media.originName, media);
-    shelves.add(entry);
+    if (isPresent(media)) shelves.add(entry);
+    else hidden.add(media);
   }
 
-  /** Hidden records too. */
   const get = (id: string) => entries.get(id)?.media;
   const named = (name: string) => byName.get(foldName(name));
 
@@ -47,11 +48,12 @@ export function createCatalog() {
     delete: remove,
     get,
     named,
-    /** Hidden records too. */
     all: () => Array.from(entries.values(), (entry) => entry.media),
-    /** Hidden records too. */
     withHash: byHash.get,
+    hidden: () => [...hidden],
+    presentCount: () => entries.size - hidden.size,
     select: shelves.select,
+    prepare: shelves.prepare,
     totals: shelves.totals,
     isSaved: (originHash: string) => byHash.get(originHash).some(isPresent),
 
@@ -68,6 +70,8 @@ export function createCatalog() {
 
     /** A file does not clash with itself, so `ownerId` can change the case of its name. */
     freeName: (name: string, ownerId?: string) =>
-      freeName(name, (folded) => byName.get(folded).some((media) => media.id !== ownerId)),
+      freeName(name, (folded) =>
+        byName.get(folded).some((media) => isPresent(media) && media.id !== ownerId),
+      ),
   };
 }

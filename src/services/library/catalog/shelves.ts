@@ -1,19 +1,25 @@
 import { foldName } from '@/models/fileName';
-import type { LibraryQuery, LibraryTab, LibraryTotals, Tally } from '@/models/library';
+import type { LibraryQuery, LibraryTotals, Tally } from '@/models/library';
 import type { SavedMedia } from '@/models/savedMedia';
-import { COMPARISONS, type Entry } from './entry';
-import { createOrder } from './order';
+import type { ShellPort } from '@/ports';
+import { inChunks } from '../chunks';
+import { collectMatches, indexBlock, type Group } from './blockIndex';
+import { ORDERINGS, type Entry } from './entry';
+import { createOrder, type Block } from './order';
 
+const BLOCKS_PER_SLICE = 8;
+
+const indexOf = (block: Block) => (block.index ??= indexBlock(block.entries));
 const emptyTally = (): Tally => ({ count: 0, bytes: 0 });
 
 /** The records on show, kept sorted in all three orders and counted. */
 export function createShelves() {
   const orders = {
-    date: createOrder(COMPARISONS.date),
-    name: createOrder(COMPARISONS.name),
-    size: createOrder(COMPARISONS.size),
+    date: createOrder(ORDERINGS.date),
+    name: createOrder(ORDERINGS.name),
+    size: createOrder(ORDERINGS.size),
   };
-  const tallies: Record<LibraryTab | 'web', Tally> = {
+  const tallies: Record<Group, Tally> = {
     all: emptyTally(),
     image: emptyTally(),
     video: emptyTally(),
@@ -45,27 +51,23 @@ export function createShelves() {
   }
 
   function select({ tab, search, favouritesOnly, sort, descending }: LibraryQuery): SavedMedia[] {
-    const found: SavedMedia[] = [];
-    if (tallies[tab].count === 0) return found;
     const needle = foldName(search).trim();
-    const { blocks } = orders[sort];
-    // Indexed loops: without a JIT, iterators and callbacks would cost more than the tests do.
-    for (let at = 0; at < blocks.length; at += 1) {
-      const { entries, text } = blocks[at]!;
-      if (needle !== '' && !text.includes(needle)) continue;
-      for (let index = 0; index < entries.length; index += 1) {
-        const entry = entries[index]!;
-        const { media } = entry;
-        if (tab !== 'all' && media.kind !== tab && media.source !== tab) continue;
-        if (favouritesOnly && !media.favourite) continue;
-        if (needle === '' || entry.searchKey.includes(needle)) found.push(media);
-      }
-    }
+    const sections = orders[sort].blocks.flatMap((block) => indexOf(block)[tab] ?? []);
+    let found: SavedMedia[] = [];
+    if (needle === '') found = found.concat(...sections.map((section) => section.records));
+    else for (const section of sections) collectMatches(section, needle, found);
+    if (favouritesOnly) found = found.filter((media) => media.favourite);
     return descending ? found.reverse() : found;
   }
 
+  /** After many changes, does in slices what the next query would do in one go. */
+  function prepare(shell: ShellPort): Promise<void> {
+    const stale = Object.values(orders).flatMap(({ blocks }) => blocks.filter((it) => !it.index));
+    return inChunks(shell, stale, BLOCKS_PER_SLICE, (blocks) => blocks.forEach(indexOf));
+  }
+
   function totals(): LibraryTotals {
-    const of = (group: keyof typeof tallies) => ({ ...tallies[group] });
+    const of = (group: Group) => ({ ...tallies[group] });
     return {
       all: of('all'),
       byKind: { image: of('image'), video: of('video') },
@@ -78,5 +80,5 @@ export function createShelves() {
     };
   }
 
-  return { add, remove, select, totals };
+  return { add, remove, select, prepare, totals };
 }

@@ -40,35 +40,32 @@ const RECOGNITIONS: ((media: SavedMedia, measured: MeasuredFile) => boolean)[] =
     media.fileUri === file.uri && media.sizeBytes === size && hasSameTime(media, file),
 ];
 
+/** A file has two records when it was adopted while its first record could not be read. */
+function keepOne(owners: readonly SavedMedia[], into: Differences): void {
+  const kept = owners.find((media) => !media.adopted) ?? owners[0]!;
+  for (const media of owners.filter((owner) => owner !== kept)) {
+    into.obsolete.push(media.id);
+    if (media.favourite) into.changed.set(kept.id, { ...kept, favourite: true });
+  }
+}
+
 /** Pairs what has not changed, with no call for any file. Gives the records left over. */
 async function pairUnchanged({ ports, catalog }: Records, files: GalleryFile[], into: Differences) {
-  const filesByUri = new Map<string, GalleryFile>();
+  const paired: SavedMedia[] = [];
   await inChunks(ports.shell, files, RECORDS_PER_SLICE, (chunk) => {
-    for (const file of chunk) filesByUri.set(file.uri, file);
-  });
-
-  const owners = new Map<GalleryFile, SavedMedia>();
-  const unpaired: SavedMedia[] = [];
-  function own(file: GalleryFile, media: SavedMedia): void {
-    const rival = owners.get(file);
-    const owner = !rival || rival.adopted ? media : rival;
-    owners.set(file, owner);
-    if (!rival) return;
-    // The file was adopted while its record could not be read.
-    into.obsolete.push(owner === media ? rival.id : media.id);
-    if (rival.favourite || media.favourite)
-      into.changed.set(owner.id, { ...owner, favourite: true });
-  }
-  await inChunks(ports.shell, catalog.all(), RECORDS_PER_SLICE, (chunk) => {
-    for (const media of chunk) {
-      const file = isPresent(media) && filesByUri.get(media.fileUri);
-      if (file && isInPlace(media, file) && hasSameTime(media, file)) own(file, media);
-      else unpaired.push(media);
+    for (const file of chunk) {
+      const before = paired.length;
+      for (const media of catalog.named(file.name)) {
+        if (isPresent(media) && isInPlace(media, file) && hasSameTime(media, file))
+          paired.push(media);
+      }
+      if (paired.length === before) into.strays.add(file);
+      else if (paired.length > before + 1) keepOne(paired.slice(before), into);
     }
   });
-
-  if (owners.size < files.length) into.strays = new Set(files.filter((file) => !owners.has(file)));
-  return unpaired;
+  if (paired.length === catalog.presentCount()) return catalog.hidden();
+  const settled = new Set(paired);
+  return catalog.all().filter((media) => !settled.has(media));
 }
 
 async function pairChanged({ ports }: Records, unpaired: SavedMedia[], into: Differences) {
@@ -113,6 +110,5 @@ export async function compareWithGallery(records: Records): Promise<Differences>
     if (missingSince === undefined) found.changed.set(id, { ...media, missingSince: now });
     else if (now - missingSince > HIDDEN_FOR_MS) found.obsolete.push(id);
   }
-  for (const id of found.obsolete) found.changed.delete(id);
   return found;
 }

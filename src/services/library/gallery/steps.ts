@@ -11,6 +11,8 @@ export async function removeFile({ ports }: Records, uri: string): Promise<boole
     return true;
   } catch (error) {
     if (errorCodeOf(error) === 'not-found') return false;
+    // A call can fail after it has done its work.
+    if ((await ports.gallery.size(uri)) === null) return true;
     throw error;
   }
 }

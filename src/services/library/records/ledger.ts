@@ -9,11 +9,14 @@ export const MEDIA_COLLECTION = { name: 'media', schema: savedMediaSchema, perPa
 // At least 65 records, since the last page may hold only one.
 const RECENT_PAGES = 2;
 
+/** A status that autosave leaves alone. The id is its `originHash`. */
+const deleteSchema = v.object({ id: v.string(), name: v.optional(v.string()) });
+type Delete = v.InferOutput<typeof deleteSchema>;
+
 export interface LedgerChange {
   media?: Change<SavedMedia>;
   journal?: Change<JournalEntry>;
-  /** The statuses that autosave leaves alone, each under its `originHash`. */
-  deletes?: Change<Identified>;
+  deletes?: Change<Delete>;
 }
 
 export type Ledger = ReturnType<typeof createLedger>;
@@ -35,7 +38,7 @@ export function createLedger(
   publish: () => void,
 ) {
   const journal = new Map<string, JournalEntry>();
-  const deletes = new Map<string, Identified>();
+  const deletes = new Map<string, Delete>();
   const unstored: LedgerChange[] = [];
   let unpublished = false;
 
@@ -53,7 +56,7 @@ export function createLedger(
     }),
     deletes: database.collection({
       name: 'deletes',
-      schema: v.object({ id: v.string() }),
+      schema: deleteSchema,
       perPage: 256,
       onRead: (put) => apply({ deletes: { put } }),
     }),
@@ -88,7 +91,7 @@ export function createLedger(
 
   return {
     journal: journal as ReadonlyMap<string, JournalEntry>,
-    deletes: deletes as ReadonlyMap<string, Identified>,
+    deletes: deletes as ReadonlyMap<string, Delete>,
 
     async readRecent(): Promise<void> {
       await stored.media.read(RECENT_PAGES);

@@ -1,5 +1,5 @@
 import { KIB } from '@/constants/limits';
-import type { SavedMedia } from '@/models/savedMedia';
+import { isPresent, type SavedMedia } from '@/models/savedMedia';
 import { errorCodeOf, type PrivatePath } from '@/ports';
 import { createBreather } from '@/utils/slices';
 import type { LibraryPorts, Records } from '../context';
@@ -34,6 +34,7 @@ export function createShortCopies({ ports, catalog }: Records) {
   const suspects = (name: string, size: number) =>
     catalog
       .copiesOfStatus(name)
+      .filter(isPresent)
       .filter((media) => media.sizeBytes < size && !unrelated.has(pairOf(media, size)));
 
   return {

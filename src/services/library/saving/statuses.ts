@@ -7,6 +7,7 @@ import { createBreather } from '@/utils/slices';
 import type { LibraryContext } from '../context';
 import type { SaveOptions } from '../types';
 import { addToLibrary, savedCopies } from './addition';
+import { grownSinceDeleted } from './deletes';
 import { failureOf, SaveError } from './failure';
 import { createShortCopies } from './shortCopy';
 import { withStagingPath } from './staging';
@@ -87,6 +88,9 @@ export function createStatusSaver(context: LibraryContext) {
 
   return async (items: readonly StatusItem[], { mode, onProgress }: SaveOptions) => {
     const batch: Batch = { mode };
+    const put = mode === 'asked' ? [] : grownSinceDeleted(context, items);
+    if (put.length > 0) await inTurn(() => ledger.note({ deletes: { put } }));
+
     const wanted = items.filter((item) => isWanted(item, batch));
     const outcomes: SaveOutcome[] = [];
     const breathe = createBreather(ports.shell);
