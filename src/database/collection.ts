@@ -22,6 +22,7 @@ export function createCollection<T extends Identified>(
   const untried = new Set<number>();
   const unreadable = new Set<number>();
   let listed = false;
+  let hasNewerPage = false;
   let lastPage = -1;
 
   async function listPages(): Promise<void> {
@@ -45,7 +46,7 @@ export function createCollection<T extends Identified>(
         untried.delete(page);
         unreadable.delete(page);
         if (text === undefined) unreadable.add(page);
-        else pages.accept(page, text);
+        else if (!pages.accept(page, text)) hasNewerPage = true;
         await breathe();
       }
     }
@@ -84,6 +85,7 @@ export function createCollection<T extends Identified>(
     read,
     draft,
     load: () => read().then(pages.all),
+    isWhole: () => listed && untried.size + unreadable.size === 0 && !hasNewerPage,
     write: (change) => commit(draft(change)),
     async purgeSetAside() {
       await read();

@@ -25,13 +25,15 @@ export function createPages<T extends Identified>(options: CollectionOptions<T>)
     return true;
   }
 
-  function accept(page: number, text: string | null): void {
+  /** False for a page of a newer format. */
+  function accept(page: number, text: string | null): boolean {
     const content = decodePage(text, schema);
-    if (content === 'newer') return;
+    if (content === 'newer') return false;
     if (content.malformed !== null) malformed.set(page, content.malformed);
     const records = content.records.filter((record) => claim(record.id, page));
     pages.set(page, records);
     options.onRead?.(records);
+    return true;
   }
 
   function withUnknownFields(record: T, stored: T): T {

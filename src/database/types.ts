@@ -35,6 +35,8 @@ export interface Collection<T extends Identified> {
   load(): Promise<T[]>;
   /** Reads up to this many of the last pages, for `onRead` alone. Never rejects. */
   read(lastPages?: number): Promise<void>;
+  /** False while a page is unread or of a newer format, and so may hold more records. */
+  isWhole(): boolean;
   /** One transaction. When it rejects, the collection is as it was. */
   write(change: Change<T>): Promise<void>;
   draft(change: Change<T>): Draft;

@@ -41,6 +41,7 @@ export function createHistoryService({
           () => put,
         );
         await show();
+        return unstored.length === 0;
       });
     },
 

@@ -5,8 +5,8 @@ import type { HistoryState } from '@/stores/history';
 export interface HistoryService {
   store: StoreApi<HistoryState>;
   load(): Promise<void>;
-  /** Never rejects: an entry that cannot be stored must not undo a download. */
-  record(entry: Omit<HistoryEntry, 'id' | 'at'>): Promise<void>;
+  /** Says whether it was stored. One that was not is still shown, and is stored with the next. */
+  record(entry: Omit<HistoryEntry, 'id' | 'at'>): Promise<boolean>;
   /** Removes older entries, and any history text that was set aside. */
   removeBefore(time: number): Promise<void>;
 }

@@ -82,6 +82,20 @@ test('a record written past an unreadable page wins, and its old self never retu
   expect(await open().load()).toEqual(notes('b'));
 });
 
+test.each([
+  ['a good page', page(notes('a')), '', true],
+  ['a malformed page', '{', '', true],
+  ['a newer page', page([], 2), '', false],
+  ['an unreadable page', page([]), 'notes/0', false],
+  ['no list of keys', page([]), 'keyValue.keys', false],
+])('with %s, isWhole says whether records may be missing', async (_case, text, fault, whole) => {
+  const { open, broken } = createStorage({ 'notes/0': text });
+  broken.add(fault);
+  const collection = open();
+  await collection.load();
+  expect(collection.isWhole()).toBe(whole);
+});
+
 test('nothing is written while the keys cannot be listed', async () => {
   const before = { 'notes/0': page(notes('a')) };
   const { open, broken, stored } = createStorage(before);

@@ -36,10 +36,10 @@ test('an entry that cannot be stored is shown, and stored with the next', async 
   const { start, disk } = createPhone();
   const history = await start();
   disk.full = true;
-  await history.record(download('a'));
+  expect(await history.record(download('a'))).toBe(false);
   expect(namesIn(history)).toEqual(['a']);
   disk.full = false;
-  await history.record(download('b'));
+  expect(await history.record(download('b'))).toBe(true);
   expect(namesIn(await start())).toEqual(['b', 'a']);
 });
 

@@ -10,9 +10,10 @@ export async function removeFile({ ports }: Records, uri: string): Promise<boole
     await ports.gallery.remove(uri);
     return true;
   } catch (error) {
-    if (errorCodeOf(error) === 'not-found') return false;
+    const code = errorCodeOf(error);
+    if (code === 'not-found') return false;
     // A call can fail after it has done its work.
-    if ((await ports.gallery.size(uri)) === null) return true;
+    if (code === 'unknown' && (await ports.gallery.size(uri)) === null) return true;
     throw error;
   }
 }
