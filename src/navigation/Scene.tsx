@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Layer } from '@/components/Layer';
 
 function Scene({ children }: { children: ReactNode }) {
-  return <Layer covered={!useIsFocused()}>{children}</Layer>;
+  return <Layer covered={!useIsFocused() && 'wholly'}>{children}</Layer>;
 }
 
 export const sceneLayout = ({ children }: { children: ReactNode }) => <Scene>{children}</Scene>;

@@ -35,7 +35,7 @@ export function Overlays({ children }: { children: ReactNode }) {
   const overlay = useStore(useApp().chrome, (state) => state.overlays[0]);
   return (
     <>
-      <Layer covered={!!overlay}>{children}</Layer>
+      <Layer covered={!!overlay && 'partly'}>{children}</Layer>
       {overlay && <Overlay key={overlay.id} {...overlay} />}
       <Toast />
     </>

@@ -11,7 +11,7 @@ const light = {
   accentWash: '#FDF0D2',
   good: '#1F7443',
   bad: '#B3322B',
-  badWash: '#FCEBE7',
+  badWash: '#FDEEEA',
   shade: 'rgba(41, 37, 30, 0.14)',
   scrim: 'rgba(23, 20, 15, 0.55)',
 };
