@@ -45,13 +45,13 @@ describe.each(PHONES)('gallery on $name', ({ start }) => {
   it('never overwrites on a clash, and answers with the name it got', async () => {
     const phone = start();
     await save(phone, 'a.jpg', 'first');
-    const second = await save(phone, 'a.jpg', 'second');
+    const second = await save(phone, 'A.jpg', 'second');
     const third = await phone.ports.gallery.rename((await save(phone, 'b.jpg')).uri, 'a.jpg');
 
-    expect([second.name, third.name]).toEqual(['a (1).jpg', 'a (2).jpg']);
+    expect([second.name, third.name]).toEqual(['A (1).jpg', 'a (2).jpg']);
     expect(galleryOnDisk(phone)).toEqual({
       'Pictures/Amberkeep/a.jpg': 'first',
-      'Pictures/Amberkeep/a (1).jpg': 'second',
+      'Pictures/Amberkeep/A (1).jpg': 'second',
       'Pictures/Amberkeep/a (2).jpg': 'b.jpg',
     });
   });

@@ -59,6 +59,19 @@ describe.each(PHONES)('http on $name', ({ start }) => {
     await vi.waitFor(() => expect(file.requests).toMatchObject([{ closed: true }]), WAIT);
   });
 
+  it('shows that a server compresses regardless only on a HEAD', async () => {
+    const http = connect();
+    const asked = request(server.serve('/a.jpg', { body: BODY, gzip: true }).url);
+    const [head, get] = [
+      await http.headers({ ...asked, method: 'HEAD' }),
+      await http.headers(asked),
+    ];
+
+    expect(head.headers['content-encoding']).toBe('gzip');
+    expect(get.headers).not.toHaveProperty('content-encoding');
+    expect(get.headers).not.toHaveProperty('content-length');
+  });
+
   it('reads a range', async () => {
     const answer = await connect().range(request(server.serve('/a.mp4', { body: BODY }).url));
     expect(answer).toMatchObject({ status: 206, headers: { 'content-range': 'bytes 2-5/10' } });

@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { toPortError } from '@/device/errors';
 import { BackgroundTaskResult } from '../../fakes/libraries/tasks';
 import { defineBackgroundTask, startAndroidPhone } from '../androidPhone';
-import { putStatus, startServerForFile } from '../phones';
+import { expectCode, putStatus, startServerForFile } from '../phones';
 
 const server = await startServerForFile();
 
@@ -27,6 +27,13 @@ describe('the Android adapters', () => {
     await phone.ports.statusFolders.size(uri);
     await phone.ports.statusFolders.modifiedAt(uri);
     expect(phone.calls.providerQueries).toBe(5);
+  });
+
+  it('notice a range that was cut before they began to read it', async () => {
+    const { http } = startAndroidPhone({ readsBodyLate: true }, [server.ca]).ports;
+    const { url } = server.serve('/cut.mp4', { body: '0123456789', cutAt: 4 });
+    const { signal } = new AbortController();
+    await expectCode(http.range({ url, headers: {}, signal, first: 0, last: 9 }), 'connection');
   });
 
   it('release each download task, however it ends', async () => {

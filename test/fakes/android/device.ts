@@ -17,6 +17,8 @@ const expectedHabits = () => ({
   /** While false, the media store answers every query with a null cursor. */
   mediaStoreAnswers: true,
   userConfirmsDelete: true,
+  /** JavaScript is busy, and starts to read a response only after its connection has closed. */
+  readsBodyLate: false,
 });
 export type Habits = ReturnType<typeof expectedHabits>;
 

@@ -25,6 +25,7 @@ function bufferBody(source: Readable) {
 
   async function read() {
     await nativeTurn();
+    while (device.habits.readsBodyLate && !body.ended) await once(changes, 'change');
     body.streaming = true;
     while (queued.length === 0 && !body.ended) await once(changes, 'change');
     if (body.failed) throw new Error('unexpected end of stream');
