@@ -35,7 +35,7 @@ export function AccountBar() {
       </View>
       {several && (
         <Tappable accessibilityHint={t('accounts.show')} onPress={openMenu} style={styles.account}>
-          <Label variant="smallStrong" numberOfLines={1} style={styles.name}>
+          <Label variant="smallStrong" centered numberOfLines={2} style={styles.name}>
             {single?.name ?? t('accounts.all')}
           </Label>
           <Icon name="chevron-down" size={16} />

@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 12,
     paddingTop: SPACE.md,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: 12,
   },
   brand: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   promises: { gap: SPACE.sm },

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/constants/limits';
+import { HOUR_MS, MIB } from '@/constants/limits';
 import { EDITIONS } from '@/constants/sources';
 import type { MediaFile } from '@/models/media';
 import { EDITION_IDS, type Edition } from '@/models/settings';
@@ -14,6 +14,9 @@ import { newId } from '@/utils/id';
 const OUTBOX: PrivatePath = ['cache', 'outgoing'];
 // A receiver reads late, perhaps after Android has ended this app and started it again.
 const KEEP_COPIES_MS = HOUR_MS;
+
+// Less than this is copied before a progress bar could be read.
+const SLOW_COPY_BYTES = 4 * MIB;
 
 const failed = (problem: ShareProblem): ShareOutcome => ({ result: 'failed', problem });
 
@@ -66,7 +69,7 @@ export function createSharingService({ ports }: Dependencies) {
       const bytes = files.reduce((sum, file) => sum + file.size, 0);
       if (bytes > (await ports.files.freeBytes())) return failed('no-space');
 
-      const copies = await copyOut(files, batch, onProgress);
+      const copies = await copyOut(files, batch, bytes > SLOW_COPY_BYTES ? onProgress : undefined);
       if (copies.length === 0) return failed('gone');
       await send({ paths: copies.map(({ path }) => path), mime: commonMimeOf(copies) });
       return { result: 'sent', missing: files.length - copies.length };

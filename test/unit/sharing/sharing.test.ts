@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { HOUR_MS, MINUTE_MS } from '@/constants/limits';
+import { HOUR_MS, MIB, MINUTE_MS } from '@/constants/limits';
 import { MAX_SHARED_FILES } from '@/models/sharing';
 import { PortError } from '@/ports';
 import { createSharingService } from '@/services/sharing';
@@ -65,6 +65,14 @@ describe('share', () => {
     phone.controls.setFreeBytes(file.size);
     expect(await sharing.share([file, file])).toEqual({ result: 'failed', problem: 'no-space' });
     expect(copyIn).not.toHaveBeenCalled();
+  });
+
+  it('reports progress only for a copy that takes a while', async () => {
+    const { sharing, status } = setUp();
+    const onProgress = vi.fn();
+    await sharing.share([status('a.jpg')], onProgress);
+    await sharing.share([status('a.jpg'), { ...status('b.mp4'), size: 20 * MIB }], onProgress);
+    expect(onProgress.mock.calls.map((call) => call.join('/'))).toEqual(['0/2', '1/2', '2/2']);
   });
 
   it('leaves no copies behind when the sheet fails to open', async () => {
