@@ -6,7 +6,7 @@ import { replayJournal } from './replay';
 
 // Changed records may each be on a page of their own, while new ones share the last few pages.
 export const CHANGES_PER_WRITE = 32;
-const ADOPTIONS_PER_WRITE = 128;
+const ADOPTIONS_PER_WRITE = 64;
 
 export type Reconciler = ReturnType<typeof createReconciler>;
 
