@@ -80,7 +80,7 @@ function rangeAskedFor({ headers }: LoggedRequest, habits: Habits, etag: string 
   const condition = headers['if-range'];
   const isCurrent =
     (condition === etag && habits.etag !== 'weak') ||
-    condition === new Headers(habits.headers).get('last-modified');
+    Object.values(habits.headers ?? {}).some((ownValidator) => ownValidator === condition);
   if (condition && !isCurrent && !habits.ignoreIfRange) return null;
 
   const start = Number(first);

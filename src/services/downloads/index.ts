@@ -9,7 +9,7 @@ import { createRemote } from './remote';
 import { createRunner } from './runner';
 import { createSpace } from './space';
 import type { DownloadService, ReplaceOutcome } from './types';
-import { recordEnding, recover, sweep, tidy } from './upkeep';
+import { recordEnding, recover, tidy } from './upkeep';
 
 export type { DownloadService, ReplaceOutcome } from './types';
 
@@ -60,7 +60,10 @@ export function createDownloadService(deps: DownloadDeps): DownloadService {
 
   async function erase(shouldGo: (job: DownloadJob) => boolean): Promise<void> {
     await jobs.load();
-    await jobs.erase(shouldGo).finally(() => sweep(context));
+    const gone = new Set(await jobs.forget(shouldGo));
+    const withBytes = await parts.jobIds().catch(() => []);
+    for (const id of withBytes) if (gone.has(id)) await tidy(context, id);
+    await jobs.purge();
   }
 
   return {

@@ -64,13 +64,21 @@ export function createJobs(
       () => false,
     );
 
-  const storedOnly = async () => (await records.load()).filter((job) => !find(job.id));
+  /** After the first load, these are the jobs of any page that could only be read later. */
+  async function storedOnly(): Promise<DownloadJob[]> {
+    return (await records.load()).filter(({ id }) => !find(id) && !unstored.has(id));
+  }
 
   return {
     store,
     find,
     all,
     persist,
+    /** Those of the ids that no job has. None, while a page of the records cannot be read. */
+    async unknownAmong(ids: readonly string[]): Promise<string[]> {
+      const stored = new Set((await storedOnly()).map((job) => job.id));
+      return records.isWhole() ? ids.filter((id) => !find(id) && !stored.has(id)) : [];
+    },
     load: () => (loading ??= storedOnly().then((earlier) => show([...earlier, ...all()]))),
 
     add(job: DownloadJob): void {
@@ -88,12 +96,15 @@ export function createJobs(
       if (job.state !== before.state) onNewState(job);
     },
 
-    /** Takes in any job whose page could not be read at the start, and text that was set aside. */
-    async erase(shouldGo: (job: DownloadJob) => boolean): Promise<void> {
-      const going = [...(await storedOnly()), ...all()].filter(shouldGo);
-      if (going.length > 0) show(all().filter((job) => !shouldGo(job)));
-      await write(going.map((job) => job.id));
-      await records.purgeSetAside();
+    /** Drops jobs from view and gives their ids. They leave the records with the next write. */
+    async forget(shouldGo: (job: DownloadJob) => boolean): Promise<string[]> {
+      const ids = [...(await storedOnly()), ...all()].filter(shouldGo).map((job) => job.id);
+      if (ids.length > 0) show(all().filter((job) => !shouldGo(job)));
+      for (const id of ids) unstored.add(id);
+      return ids;
     },
+
+    /** Erases forgotten jobs and text that was set aside, or rejects. */
+    purge: () => write([]).then(records.purgeSetAside),
   };
 }

@@ -26,21 +26,22 @@ export async function tidy(context: DownloadContext, id: string): Promise<void> 
 }
 
 /** Removes the folders of jobs that are closed or gone. */
-export async function sweep(context: DownloadContext): Promise<void> {
-  for (const id of await context.parts.jobIds().catch(() => [])) {
-    const job = context.jobs.find(id);
-    if (!job || isClosed(job)) await tidy(context, id);
-  }
+async function sweep(context: DownloadContext): Promise<void> {
+  const { jobs, parts } = context;
+  const ids = await parts.jobIds().catch(() => []);
+  const closed = ids.flatMap((id) => jobs.find(id) ?? []).filter(isClosed);
+  const unwanted = [...closed.map((job) => job.id), ...(await jobs.unknownAmong(ids))];
+  for (const id of unwanted) await tidy(context, id);
 }
 
 export async function recordEnding({ jobs, history }: DownloadContext, job: EndedJob) {
   const { id, fileName, source, state, attempts } = job;
   // The ending is stored first, so that a kill leaves it owed rather than repeated.
   await jobs.persist();
-  await history.record({ jobId: id, displayName: fileName, source, result: state });
+  const stored = await history.record({ jobId: id, displayName: fileName, source, result: state });
   const latest = jobs.find(id);
-  if (latest?.state === state && latest.attempts === attempts)
-    jobs.dispatch(id, { type: 'recorded' });
+  const isSameEnding = latest?.state === state && latest.attempts === attempts;
+  if (stored && isSameEnding) jobs.dispatch(id, { type: 'recorded' });
 }
 
 /** The kill may have come just after the entry was written. */
@@ -49,8 +50,8 @@ async function settleHistory(context: DownloadContext, job: EndedJob): Promise<v
   await history.load();
   const isItsEntry = ({ jobId, result, at }: HistoryEntry) =>
     jobId === job.id && result === job.state && at >= (job.endedAt ?? 0);
-  if (history.store.getState().entries.some(isItsEntry))
-    jobs.dispatch(job.id, { type: 'recorded' });
+  const { entries } = history.store.getState();
+  if (entries.some(isItsEntry)) jobs.dispatch(job.id, { type: 'recorded' });
   else await recordEnding(context, job);
 }
 

@@ -1,4 +1,5 @@
 import { MAX_DOWNLOAD_BYTES, MIB } from '@/constants/limits';
+import type { DownloadJob } from '@/models/downloadJob';
 import type { RemoteFile } from '@/models/link';
 import { PortError } from '@/ports';
 import { DownloadError } from '../failure';
@@ -13,13 +14,14 @@ export type TransferEnd = 'sized' | 'unsized' | 'range-refused';
 
 /** Fetches the file from where the part ends, reporting progress and minding the limits. */
 export async function transfer(run: Run, file: RemoteFile, part: PartFile): Promise<TransferEnd> {
-  const { totalBytes: expected, resumable } = run.job();
+  const job = run.job();
+  const expected = job.totalBytes ?? 0;
   const resuming = part.size > 0;
   const connection = new AbortController();
   const stop = () => connection.abort();
   let stoppedFor: unknown = new DownloadError('connection-lost');
   let announced: number | null | undefined;
-  let spaceCheckedTo = expected ?? 0;
+  let spaceCheckedTo = expected;
 
   function giveUp(reason: unknown): void {
     stoppedFor = reason;
@@ -31,20 +33,13 @@ export async function transfer(run: Run, file: RemoteFile, part: PartFile): Prom
     if (announced === undefined) announced = total;
     const reach = Math.max(doneBytes, announced ?? 0);
     if (reach > MAX_DOWNLOAD_BYTES) return giveUp(new DownloadError('too-large'));
-    if (resuming && reach > (expected ?? 0)) return giveUp(new PortError('http-status', 416));
+    // More than the rest of the file is not the range that was asked for.
+    if (resuming && reach > expected) return giveUp(new PortError('http-status', 416));
     if (doneBytes > spaceCheckedTo) {
       spaceCheckedTo = doneBytes + SPACE_CHECK_EVERY_BYTES;
       run.space.claim(run.id, reach - doneBytes).catch(giveUp);
     }
-    // Where ranges work, a short answer may be only the first piece.
-    const whole = resumable
-      ? Math.max(announced ?? 0, expected ?? 0)
-      : (announced ?? expected ?? 0);
-    run.report({
-      type: 'progress',
-      doneBytes,
-      totalBytes: whole && whole >= doneBytes ? whole : null,
-    });
+    run.report({ type: 'progress', doneBytes, totalBytes: totalOf(job, announced, doneBytes) });
   }
 
   run.signal.addEventListener('abort', stop);
@@ -66,4 +61,13 @@ export async function transfer(run: Run, file: RemoteFile, part: PartFile): Prom
   } finally {
     run.signal.removeEventListener('abort', stop);
   }
+}
+
+/** The size to show progress against, or null when none can be believed. */
+function totalOf(job: DownloadJob, announced: number | null, doneBytes: number): number | null {
+  // Where ranges work, a short answer may be only the first piece.
+  const total = job.resumable
+    ? Math.max(announced ?? 0, job.totalBytes ?? 0)
+    : (announced ?? job.totalBytes);
+  return total && total >= doneBytes ? total : null;
 }
