@@ -52,12 +52,10 @@ export function findLink(typed: string): string | undefined {
 }
 
 function linksWithNoScheme(text: string): string[] {
-  const named = find(text, 'url').map(({ start }) =>
-    text
-      .slice(start)
-      .split(/[\s<>"]/, 1)
-      .join(''),
-  );
+  const named = text.split(/[\s<>"]+/).flatMap((word) => {
+    const found = find(word, 'url')[0];
+    return found ? [word.slice(found.start)] : [];
+  });
   return (
     [...(text.match(BARE_IP) ?? []), ...named]
       // `.mov` is a top-level domain too, but `clip.mov` is far more likely a file's name.

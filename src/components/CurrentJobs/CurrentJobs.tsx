@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { JobCard } from '@/components/JobCard';
+import { KeepOpenNotice } from '@/components/KeepOpenNotice';
 import { Label } from '@/components/Label';
 import { useCurrentJobIds } from '@/hooks/downloads';
 import { useHasVerdict } from '@/hooks/links';
@@ -24,6 +25,7 @@ export function CurrentJobs() {
       {ids.map((id) => (
         <JobCard key={id} id={id} />
       ))}
+      <KeepOpenNotice />
     </View>
   );
 }

@@ -6,29 +6,38 @@ import { useFormats } from '@/hooks/language';
 import type { DownloadJob } from '@/models/downloadJob';
 import { useStyleSheet } from './styles';
 
+const fractionOf = ({ doneBytes, totalBytes }: DownloadJob) =>
+  totalBytes ? doneBytes / totalBytes : null;
+
 export function JobProgress({ job }: { job: DownloadJob }) {
   const { t } = useTranslation();
   const styles = useStyleSheet();
   const formats = useFormats();
   const { doneBytes, totalBytes } = job;
   const done = formats.bytes(doneBytes);
-  const fraction = totalBytes ? doneBytes / totalBytes : null;
+  const idle = job.state !== 'running';
+  const untouched = idle && doneBytes === 0;
 
   return (
     <View style={styles.progress}>
-      <ProgressBar label={job.fileName} value={fraction} idle={job.state !== 'running'} />
-      <View style={styles.figures}>
-        <Label variant="caption" tone="inkSoft" style={styles.figure}>
-          {totalBytes
-            ? t('downloads.bytesOfTotal', { done, total: formats.bytes(totalBytes) })
-            : t('downloads.bytesReceived', { done })}
-        </Label>
-        {fraction !== null && (
-          <Label variant="captionStrong" style={styles.figure}>
-            {formats.percent(fraction)}
-          </Label>
-        )}
-      </View>
+      <ProgressBar label={job.fileName} value={untouched ? 0 : fractionOf(job)} idle={idle} />
+      <Label variant="caption" tone="inkSoft" style={styles.figure}>
+        {totalBytes
+          ? t('downloads.bytesOfTotal', { done, total: formats.bytes(totalBytes) })
+          : t('downloads.bytesReceived', { done })}
+      </Label>
     </View>
+  );
+}
+
+export function JobPercent({ job }: { job: DownloadJob }) {
+  const styles = useStyleSheet();
+  const formats = useFormats();
+  const fraction = fractionOf(job);
+  if (fraction === null) return null;
+  return (
+    <Label variant="smallStrong" style={styles.figure}>
+      {formats.percent(fraction)}
+    </Label>
   );
 }

@@ -8,7 +8,7 @@ import { IconTile } from '@/components/IconTile';
 import { useJobAction, useJobPhase } from '@/hooks/downloads';
 import { actionsOf, type DownloadJob, type JobAction, type JobPhase } from '@/models/downloadJob';
 import { JobHeading } from './JobHeading';
-import { JobProgress } from './JobProgress';
+import { JobPercent, JobProgress } from './JobProgress';
 import { useStyleSheet } from './styles';
 
 type Mark = Parameters<typeof IconTile>[0];
@@ -42,6 +42,7 @@ export function OpenJob({ job }: { job: DownloadJob }) {
       <View style={styles.row}>
         <IconTile {...(HELD_UP[phase] ?? WORKING)} />
         <JobHeading job={job} />
+        {!failed && <JobPercent job={job} />}
       </View>
       <View style={styles.controls}>
         <JobProgress job={job} />

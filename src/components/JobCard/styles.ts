@@ -14,12 +14,6 @@ export const useStyleSheet = themedStyles((colors) => ({
   },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   progress: { flex: 1, gap: SPACE.sm, paddingTop: SPACE.sm, paddingEnd: SPACE.xs },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
   figure: { fontVariant: ['tabular-nums'] },
   round: { backgroundColor: colors.sunken },
   remedies: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.xs },

@@ -1,12 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { JobCard } from '@/components/JobCard';
+import { KeepOpenNotice } from '@/components/KeepOpenNotice';
 import { NetworkNotice } from '@/components/NetworkNotice';
-import { Notice } from '@/components/Notice';
 import { SPACE } from '@/constants/theme';
-import { useActiveJobCount } from '@/hooks/downloads';
 import { styles } from './styles';
 
 const renderJob = ({ item }: { item: string }) => (
@@ -16,9 +14,7 @@ const renderJob = ({ item }: { item: string }) => (
 );
 
 export function JobList({ ids }: { ids: readonly string[] }) {
-  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const busy = useActiveJobCount() > 0;
 
   return (
     <FlashList
@@ -34,7 +30,7 @@ export function JobList({ ids }: { ids: readonly string[] }) {
       }
       ListFooterComponent={
         <View style={styles.cell}>
-          {busy && <Notice tone="plain" icon="sunny-outline" text={t('downloads.keepOpen')} />}
+          <KeepOpenNotice />
         </View>
       }
     />

@@ -27,6 +27,7 @@ export function useJobStatus(job: DownloadJob, phase: Exclude<JobPhase, 'retryin
 
   if (phase === 'running') return pace();
   if (phase === 'failed') return reason(job.error ?? 'connection-lost');
+  if (phase === 'offline' && job.state === 'queued') return t('downloads.awaitingConnection');
   if (phase !== 'done') return t(`downloads.phase.${phase}`);
   if (gone) return t('downloads.fileGone');
   return job.alreadySaved

@@ -24,6 +24,9 @@ export const useActiveJobCount = () => useDownloads(selectActiveCount);
 export const useHasClosedJobs = () =>
   useDownloads(({ jobs }) => Object.values(jobs).some(isClosed));
 
+export const useHasRunningJobs = () =>
+  useDownloads(({ jobs }) => Object.values(jobs).some(({ state }) => state === 'running'));
+
 export const useWaitsForWifi = () =>
   useDownloads(({ jobs, hold }) =>
     Object.values(jobs).some((job) => phaseOf(job, hold) === 'needs-wifi'),

@@ -39,6 +39,7 @@ export function useReplaceLink() {
       label: t('downloads.replace.field'),
       action: t('downloads.replace.action'),
       initial: '',
+      inputMode: 'url',
       validate: () => null,
       submit: (text) => replace(id, text),
     });
