@@ -66,6 +66,7 @@ export async function createRig(alter = unaltered) {
     ...launch(alter(phone.ports)),
     clock,
     phone,
+    server,
     serve: (habits: Habits = {}, path = '/clip.mp4') =>
       server.serve(path, { body: VIDEO, ...habits }),
     job: (id: string) => rig.downloads.store.getState().jobs[id]!,
