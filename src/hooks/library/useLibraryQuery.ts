@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSetting } from '@/hooks/settings';
 import type { LibraryQuery } from '@/models/library';
 
@@ -17,12 +17,15 @@ export function useLibraryQuery(requested: LibraryFilter | undefined) {
 
   const sort = useSetting('sort');
   const descending = useSetting('sortDescending');
-  const query = useMemo(() => ({ ...filter, sort, descending }), [filter, sort, descending]);
+  // Never deferred: FlashList changes its own state as it renders, so a dropped render breaks it.
+  const query: LibraryQuery = useMemo(
+    () => ({ ...filter, sort, descending }),
+    [filter, sort, descending],
+  );
 
   return {
     filter,
     changeFilter: (change: Partial<LibraryFilter>) => setFilter((last) => ({ ...last, ...change })),
-    // A keystroke is drawn first, and the list after it.
-    query: useDeferredValue<LibraryQuery>(query),
+    query,
   };
 }

@@ -1,18 +1,22 @@
 import { useEventListener } from 'expo';
-import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useEffect, useState } from 'react';
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { SECOND_MS } from '@/constants/limits';
 import { useApp } from '@/hooks/app';
 import type { MediaFile } from '@/models/media';
 
 const POSITION_POLL_MS = 200;
-const AT_START = { playing: true, ended: false, failed: false, durationMs: 0 };
+const AT_START = { ready: false, playing: true, ended: false, failed: false, durationMs: 0 };
 
 export type Playback = ReturnType<typeof usePlayback>;
 
 function adjust(player: VideoPlayer, change: Partial<Pick<VideoPlayer, 'muted' | 'currentTime'>>) {
   Object.assign(player, change);
 }
+
+/** 0 for a recording that was never finalised, which has no known length. */
+const durationOf = ({ duration }: VideoPlayer) =>
+  Number.isFinite(duration) ? Math.max(0, duration) * SECOND_MS : 0;
 
 /** The viewer's one player. It plays `file` if that is a video, and pauses in the background. */
 export function usePlayback(file: MediaFile) {
@@ -26,20 +30,27 @@ export function usePlayback(file: MediaFile) {
 
   useEventListener(player, 'playingChange', ({ isPlaying }) => note({ playing: isPlaying }));
   useEventListener(player, 'playToEnd', () => note({ ended: true }));
-  useEventListener(player, 'statusChange', ({ status }) => {
+
+  const noteStatus = useEffectEvent((status: VideoPlayerStatus) => {
     if (status === 'error') note({ failed: true, playing: false });
-    // A recording that was never finalised has no known length.
-    if (status === 'readyToPlay' && Number.isFinite(player.duration)) {
-      note({ durationMs: Math.max(0, player.duration) * SECOND_MS });
-    }
+    if (status === 'readyToPlay') note({ ready: true, durationMs: durationOf(player) });
   });
+  useEffect(() => {
+    const changes = player.addListener('statusChange', ({ status }) => noteStatus(status));
+    // The player begins loading when it is made, so it may have finished already.
+    // eslint-disable-next-line react-hooks/set-state-in-effect
+    noteStatus(player.status);
+    return () => changes.remove();
+  }, [player]);
 
   useEffect(() => adjust(player, { muted }), [player, muted]);
   useEffect(() => {
-    if (source === null) return;
-    if (shell.isForeground()) player.play();
-    return shell.subscribeToForeground((foreground) => foreground || player.pause());
-  }, [player, source, shell]);
+    if (!state.ready) return;
+    player.play();
+    const pauseIfAway = () => shell.isForeground() || player.pause();
+    pauseIfAway();
+    return shell.subscribeToForeground(pauseIfAway);
+  }, [player, state.ready, shell]);
 
   function seek(positionMs: number) {
     adjust(player, { currentTime: positionMs / SECOND_MS });

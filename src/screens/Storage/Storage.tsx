@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen, TopBar } from '@/components/Screen';
@@ -18,7 +18,7 @@ export function StorageScreen() {
   return (
     <Screen>
       <TopBar back title={t('storage.title')} />
-      <FlashList
+      <FlatList
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <HistoryRow entry={item} />}
