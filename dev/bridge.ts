@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { CrashCode } from '@/models/telemetry';
 import { PortError, type Connection, type HttpPort, type Ports, type TransferPort } from '@/ports';
 import type { NodePhone } from './phone';
@@ -35,6 +36,8 @@ export interface PhoneCalls extends Required<Pick<Ports, WholePort | 'crashRepor
     transfer: Abortable<TransferPort['run']>;
     abort(id: number): void;
     connection(): Promise<Connection>;
+    /** The browser going offline counts as airplane mode. */
+    setBrowserOnline(online: boolean): void;
   };
   picker: {
     browse: NodePhone['controls']['browse'];
@@ -53,6 +56,9 @@ export interface PageCalls {
   crashed(code: CrashCode): void;
   progressed(id: number, doneBytes: number, totalBytes: number | null): void;
   pressBack(): boolean;
+  runBackgroundTask(): Promise<unknown>;
+  /** Makes the sample banner throw while it renders. False if none is showing. */
+  breakRender(): boolean;
   /** A JPEG at the video's own size, or null if it cannot be decoded. */
   drawFrame(videoUrl: string): Promise<Uint8Array | null>;
 }
@@ -74,9 +80,11 @@ function unpack(_key: string, value: Packed) {
   return Uint8Array.from(atob(value.$bytes), (character) => character.charCodeAt(0));
 }
 
+const messageSchema = v.looseObject({ t: v.string() });
+
 /** birpc's options for both ends. A download may take any time, so no call times out. */
 export const WIRE = {
   serialize: (message: unknown) => JSON.stringify(message, pack),
-  deserialize: (data: unknown) => JSON.parse(String(data), unpack),
+  deserialize: (data: unknown) => v.parse(messageSchema, JSON.parse(String(data), unpack)),
   timeout: -1,
 };

@@ -6,5 +6,6 @@ import { createBrowserPorts } from './page/ports';
 
 void connect().then((link) => {
   const services = createServices(createBrowserPorts(link));
+  link.defineBackgroundTask(() => services.background.run());
   registerRootComponent(() => <DevPhone link={link} services={services} />);
 });

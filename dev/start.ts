@@ -9,6 +9,7 @@ import { SAMPLES_FOLDER, seedPhone } from './seed';
 import { startDevServer } from './server';
 
 const DEFAULT_PORT = 8081;
+const PARENT_POLL_MS = 250;
 const DEFAULT_DIR = path.join(__dirname, '../.phone');
 
 function fail(message: string): never {
@@ -16,7 +17,14 @@ function fail(message: string): never {
   process.exit(1);
 }
 
+/** A signal sent to npm alone stops at the shell in between, which dies without passing it on. */
+function exitWithParent() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && process.exit(), PARENT_POLL_MS).unref();
+}
+
 async function main() {
+  exitWithParent();
   const port = Number(process.env.PORT || DEFAULT_PORT);
   if (!Number.isInteger(port) || port < 0 || port > 65535) fail('PORT must be from 0 to 65535.');
   if (port !== 0 && (await getPort({ port, host: '127.0.0.1' })) !== port) {

@@ -7,19 +7,22 @@ import getPort from 'get-port';
 const DEV_ROOT = path.dirname(__dirname);
 const POLL_MS = 200;
 
-// Without the last, Expo downloads DevTools and announces itself on the network.
-const STAY_LOCAL = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const SETTINGS = {
+  BROWSER: 'none',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Otherwise Expo downloads DevTools and announces itself on the network.
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // Headless mode would skip the check of the web packages, and warn about it.
+  EXPO_NO_WEB_SETUP: '0',
+  // Metro has no address for a lazy module outside this Expo root, such as a language in src/.
+  EXPO_NO_METRO_LAZY: '1',
+};
 
 function expo(command: string, options: string[]) {
   return fork(path.join(__dirname, 'tethered.js'), [command, ...options], {
     cwd: DEV_ROOT,
-    env: {
-      ...process.env,
-      ...STAY_LOCAL,
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
-      EXPO_NO_WEB_SETUP: '0',
-      BROWSER: 'none',
-    },
+    env: { ...process.env, ...SETTINGS },
     execArgv: [],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });

@@ -21,8 +21,9 @@
   strong {
     display: block;
     color: #fff;
-    font-size: 14px;
-    line-height: 18px;
+    font:
+      14px/18px Inter_600SemiBold,
+      var(--system-font);
   }
   span {
     margin-inline-end: 12px;

@@ -1,7 +1,9 @@
+import { useRenderFault } from './renderFault';
 import './SampleBanner.css';
 
 /** The size of a standard phone banner, so that the layout around one can be judged. */
 export function SampleBanner({ personalized }: { personalized: boolean }) {
+  useRenderFault();
   return (
     <div className="sample-banner" dir="ltr" lang="en">
       <svg viewBox="0 0 50 50" aria-hidden>

@@ -2,9 +2,11 @@ import { createBirpc } from 'birpc';
 import { createStore } from 'zustand/vanilla';
 import type { CrashCode } from '@/models/telemetry';
 import type { Connection, TransferRequest } from '@/ports';
-import { REPLACED, SOCKET_PATH, WIRE, type PageCalls, type PhoneCalls } from '../bridge';
+import { REPLACED, WIRE, type PageCalls, type PhoneCalls } from '../bridge';
 import { createBackButton, createListeners, createMailbox } from '../phone/listeners';
 import { drawFrame } from './frames';
+import { breakRender } from './renderFault';
+import { openSocket } from './socket';
 
 type Remote<Group> = {
   [Name in keyof Group]: Group[Name] extends (...args: infer Args) => infer Result
@@ -25,7 +27,7 @@ export type PhoneLink = Awaited<ReturnType<typeof connect>>;
 
 /** Opens the page's line to the Node phone. */
 export async function connect() {
-  const socket = new WebSocket(`ws://${location.host}${SOCKET_PATH}`);
+  const socket = openSocket();
   const system = createStore<SystemState>(() => ({
     picker: null,
     away: false,
@@ -39,6 +41,9 @@ export async function connect() {
     back: createBackButton(),
     progress: new Map<number, TransferRequest['onProgress']>(),
   };
+
+  let backgroundTask: () => Promise<unknown>;
+  const defineBackgroundTask = (task: typeof backgroundTask) => void (backgroundTask = task);
 
   function pressBack(): boolean {
     const { picker } = system.getState();
@@ -54,14 +59,11 @@ export async function connect() {
       crashed: events.crashes.emit,
       progressed: (id, done, total) => events.progress.get(id)?.(done, total),
       pressBack,
+      breakRender,
+      runBackgroundTask: () => backgroundTask(),
       drawFrame,
     },
-    {
-      ...WIRE,
-      // A killed app gets no answers, not even failures.
-      post: (data) => socket.readyState === WebSocket.OPEN && socket.send(data),
-      on: (receive) => socket.addEventListener('message', ({ data }) => receive(data)),
-    },
+    { ...WIRE, post: socket.send, on: (receive) => socket.on('message', receive) },
   );
 
   const remote = <Group extends keyof PhoneCalls>(group: Group) =>
@@ -69,15 +71,15 @@ export async function connect() {
       get: (_, name) => rpc[`${group}.${String(name)}`],
     });
 
-  socket.addEventListener('close', ({ code }) => {
+  socket.on('close', (code) => {
     system.setState({ killed: code === REPLACED ? 'replaced' : 'server-gone' });
   });
   await new Promise((resolve, reject) => {
-    socket.addEventListener('open', resolve);
-    socket.addEventListener('error', () => reject(new Error('The dev phone did not answer.')));
+    socket.on('open', resolve);
+    socket.on('close', () => reject(new Error('The dev phone did not answer.')));
   });
   const { mediaKey, foreground } = await remote('session').begin();
   system.setState({ away: !foreground });
 
-  return { remote, events, system, mediaKey, pressBack };
+  return { remote, events, system, mediaKey, pressBack, defineBackgroundTask };
 }

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { GALLERY_FOLDERS } from '@/constants/sources';
 import { PortError, type GalleryFile, type GalleryPort } from '@/ports';
-import { makeParent, md5Of, namesIn, plainName, statOf, withFileErrors, type Disk } from './disk';
+import { makeParent, md5Of, namesIn, plainName, withFileErrors, type Disk } from './disk';
 import { durationMsOf } from './duration';
 import { APP_FOLDER } from './layout';
 import { galleryUriOf, MEDIA_STORE, scannedKind } from './uris';
@@ -56,10 +56,13 @@ export function createGallery(disk: Disk) {
   function moveIn(from: string, folder: string, wanted: string): GalleryFile {
     if (!scannedKind(plainName(wanted))) throw new PortError('unknown');
     const { name: stem, ext } = path.parse(wanted);
-    let to = path.join(folder, wanted);
-    for (let copy = 1; to !== from && statOf(to); copy++) {
-      to = path.join(folder, `${stem} (${copy})${ext}`);
-    }
+    const itself = path.relative(folder, from);
+    const others = namesIn(folder).filter((name) => name !== itself);
+    // Android's shared storage ignores case.
+    const taken = new Set(others.map((name) => name.toLowerCase()));
+    let name = wanted;
+    for (let copy = 1; taken.has(name.toLowerCase()); copy++) name = `${stem} (${copy})${ext}`;
+    const to = path.join(folder, name);
     makeParent(to);
     fs.renameSync(from, to);
     return describe(to)!;

@@ -1,10 +1,17 @@
 import type { IncomingMessage } from 'node:http';
 import type { HttpAnswer, HttpPort } from '@/ports';
-import { readBody, type Radio } from './radio';
+import { asUtf8, readBody, type Radio } from './radio';
 
-function answerOf({ statusCode, headersDistinct }: IncomingMessage): HttpAnswer {
-  const headers = Object.entries(headersDistinct).map(([name, all]) => [name, all?.join(', ')]);
-  return { status: statusCode ?? 0, headers: Object.fromEntries(headers) };
+function answerOf(method: string, { statusCode, headersDistinct }: IncomingMessage): HttpAnswer {
+  const headers = Object.fromEntries(
+    Object.entries(headersDistinct).map(([name, all = []]) => [name, asUtf8(all.join(', '))]),
+  );
+  // expo/fetch hides that a GET was compressed, even when that was not asked for.
+  if (method === 'GET' && /^(gzip|br|zstd)$/i.test(headers['content-encoding'] ?? '')) {
+    delete headers['content-encoding'];
+    delete headers['content-length'];
+  }
+  return { status: statusCode ?? 0, headers };
 }
 
 async function readAtMost(response: IncomingMessage, limit: number): Promise<Uint8Array | null> {
@@ -25,11 +32,12 @@ async function readAtMost(response: IncomingMessage, limit: number): Promise<Uin
 
 export function createHttp({ exchange }: Radio): HttpPort {
   return {
-    headers: (request) => exchange(request.method, request, async (response) => answerOf(response)),
+    headers: (request) =>
+      exchange(request.method, request, async (response) => answerOf(request.method, response)),
     range({ first, last, ...request }) {
       const headers = { ...request.headers, range: `bytes=${first}-${last}` };
       return exchange('GET', { ...request, headers }, async (response) => ({
-        ...answerOf(response),
+        ...answerOf('GET', response),
         body: response.statusCode === 206 ? await readAtMost(response, last - first + 1) : null,
       }));
     },

@@ -6,7 +6,7 @@ import { namesIn, statOf, withFileErrors, writeWhole, type Disk } from './disk';
 import { RECORDS_FOLDER } from './layout';
 
 const READABLE_BYTES = 2 * MIB;
-const DEFAULT_CAP_BYTES = 128 * MIB;
+const DEFAULT_CAP_BYTES = 256 * MIB;
 const SUFFIX = '.json';
 
 type Change = [key: string, value: string | null];
@@ -53,7 +53,8 @@ export function createKeyValue(disk: Disk) {
       const stats = statOf(file);
       if (!stats) return null;
       if (stats.size > READABLE_BYTES) throw new PortError('unreadable');
-      return fs.readFileSync(file, 'utf8');
+      // AsyncStorage reads an empty value as a missing one.
+      return fs.readFileSync(file, 'utf8') || null;
     },
     async setMany(entries) {
       if (disk.freeBytes() === 0) throw new PortError('no-space');

@@ -53,7 +53,7 @@ export function createRadio(extraCa: string[]) {
       secureContext ??= trustStore(trusted);
       const request = https.request(url, {
         method,
-        headers: { 'accept-encoding': 'identity', ...headers },
+        headers: { ...headers, 'accept-encoding': 'identity', 'cache-control': 'no-store' },
         signal,
         agent: new https.Agent({ secureContext, rejectUnauthorized: true }),
         timeout: IDLE_LIMIT_MS,
@@ -100,6 +100,9 @@ export function createRadio(extraCa: string[]) {
     },
   };
 }
+
+/** Node reads a header as Latin-1, and OkHttp as UTF-8. */
+export const asUtf8 = (header: string) => Buffer.from(header, 'latin1').toString();
 
 /** Rejects with `connection` if the body is cut, or with whatever `take` throws. */
 export function readBody(response: IncomingMessage, take: (chunk: Buffer) => void): Promise<void> {

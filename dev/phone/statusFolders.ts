@@ -4,6 +4,9 @@ import { namesIn, statOf, withFileErrors, writeWhole, type Disk } from './disk';
 import { RECORDS_FOLDER } from './layout';
 import { documentUriOf, parseDocumentUri, treeUriOf } from './uris';
 
+// What Android's documents provider reports for a folder.
+const FOLDER_BYTES = 4096;
+
 export function createStatusFolders(disk: Disk) {
   const grantsFile = disk.resolve(RECORDS_FOLDER, 'grants');
   const answers: (string | null)[] = [];
@@ -47,11 +50,11 @@ export function createStatusFolders(disk: Disk) {
     },
     async size(fileUri) {
       const stats = sharedStat(grantedPath(fileUri));
-      return stats?.isFile() ? stats.size : 0;
+      return stats?.isDirectory() ? FOLDER_BYTES : (stats?.size ?? 0);
     },
     async modifiedAt(fileUri) {
       const stats = sharedStat(grantedPath(fileUri));
-      return stats ? Math.round(stats.mtimeMs) : null;
+      return stats?.isFile() ? Math.round(stats.mtimeMs) : null;
     },
   });
 

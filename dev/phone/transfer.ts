@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import type { IncomingMessage } from 'node:http';
 import { PortError, type TransferPort, type TransferRequest } from '@/ports';
 import { makeParent, toFileError, type Disk } from './disk';
-import { readBody, type Radio } from './radio';
+import { asUtf8, readBody, type Radio } from './radio';
 
 const REDIRECTS = [300, 301, 302, 303, 307, 308];
 const MAX_REDIRECTS = 20;
@@ -49,7 +49,7 @@ export function createTransfer(disk: Disk, { exchange }: Radio): TransferPort {
   function hop(request: TransferRequest): Promise<string | null> {
     return exchange('GET', request, async (response) => {
       const { statusCode: status = 0, headers } = response;
-      const { location } = headers;
+      const location = asUtf8(headers.location ?? '');
       if (REDIRECTS.includes(status) && location && URL.canParse(location, request.url)) {
         return new URL(location, request.url).href;
       }

@@ -72,6 +72,8 @@ export async function startDevServer({
     url: `http://localhost:${(server.address() as AddressInfo).port}`,
     /** False when nothing handled it, and Android would leave the app. */
     pressBack: async () => (await session?.page.pressBack()) ?? false,
+    breakRender: async () => (await session?.page.breakRender()) ?? false,
+    runBackgroundTask: async () => session?.page.runBackgroundTask(),
     /** Cuts the running page off from the phone. */
     killApp: () => session?.end(),
     async close() {

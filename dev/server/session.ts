@@ -2,7 +2,7 @@ import { createBirpc, type BirpcReturn } from 'birpc';
 import type { WebSocket } from 'ws';
 import type { LinkProvider } from '@/ports';
 import { WIRE, type AdNetwork, type PageCalls, type PhoneCalls } from '../bridge';
-import type { NodePhone } from '../phone';
+import type { ConnectionMode, NodePhone } from '../phone';
 import type { PanelCalls } from './panel';
 
 interface SessionOptions {
@@ -40,11 +40,22 @@ export function openSession(socket: WebSocket, { phone, mediaKey, ...given }: Se
   const { keyValue, statusFolders, files, gallery, apps, background, shell } = ports;
   const { keepAwake, vibrate, setWindowColor, hideSplash } = shell;
   const requests = new Map<number, AbortController>();
+  let interrupted: ConnectionMode | undefined;
 
   function abortable<Result>(id: number, run: (signal: AbortSignal) => Promise<Result>) {
     const controller = new AbortController();
     requests.set(id, controller);
     return run(controller.signal).finally(() => requests.delete(id));
+  }
+
+  function setBrowserOnline(online: boolean) {
+    if (online) {
+      controls.setConnection(interrupted ?? controls.connection());
+      interrupted = undefined;
+    } else {
+      interrupted ??= controls.connection();
+      controls.setConnection('offline');
+    }
   }
 
   const calls: PhoneCalls = {
@@ -73,6 +84,7 @@ export function openSession(socket: WebSocket, { phone, mediaKey, ...given }: Se
       },
       abort: (id) => requests.get(id)?.abort(),
       connection: ports.connection.current,
+      setBrowserOnline,
     },
     picker: {
       browse: controls.browse,
@@ -107,6 +119,7 @@ export function openSession(socket: WebSocket, { phone, mediaKey, ...given }: Se
     if (page.$closed) return;
     subscriptions.forEach((unsubscribe) => unsubscribe());
     requests.forEach((controller) => controller.abort());
+    setBrowserOnline(true);
     shell.keepAwake(false);
     controls.setForeground(true);
     page.$close();

@@ -4,6 +4,7 @@ import { EDITION_IDS } from '@/models/settings';
 import type { Services } from '@/services';
 import { TEST_CRASH } from '../../bridge';
 import type { PhoneLink } from '../connect';
+import { breakRender } from '../renderFault';
 import { Links } from './Links';
 import { Observed } from './Observed';
 import { Group, Toggle } from './parts';
@@ -56,6 +57,11 @@ export function Panel({ link, services }: { link: PhoneLink; services: Services 
             on={state.diskFull}
             onChange={(on) => act(calls.setDiskFull(on))}
           />
+          <div className="buttons">
+            <button onClick={() => act(services.background.run(), 'The background task has run.')}>
+              Run the background task
+            </button>
+          </div>
         </Group>
         <Group title="Messaging apps">
           {EDITION_IDS.map((edition) => (
@@ -87,6 +93,11 @@ export function Panel({ link, services }: { link: PhoneLink; services: Services 
             <button onClick={() => reportError(new Error(TEST_CRASH))}>Test crash</button>
             <button onClick={() => void Promise.reject(new Error(TEST_CRASH))}>
               Unhandled rejection
+            </button>
+            <button
+              onClick={() => setOutcome(breakRender() ? '' : 'Go to a screen with a banner first.')}
+            >
+              Render error
             </button>
           </div>
         </Group>

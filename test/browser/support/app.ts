@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import express from 'express';
 import type { Settings } from '@/models/settings';
 import { createSettingsService } from '@/services/settings';
@@ -101,6 +101,7 @@ export async function driveApp(page: Page, phone: TestPhone, siteFolder: string)
       controls.setForeground(true);
     },
     back: server.pressBack,
+    runBackgroundTask: server.runBackgroundTask,
     async longPress(target: Locator) {
       await target.hover();
       await page.mouse.down();
@@ -119,6 +120,10 @@ export async function driveApp(page: Page, phone: TestPhone, siteFolder: string)
           void (rejects ? Promise.reject(new Error(message)) : reportError(new Error(message))),
         [kind === 'rejection', `${TEST_CRASH} ${detail}`] as const,
       ),
+    /** Throws from inside the app's tree, which needs a screen with the sample banner. */
+    async crashRender() {
+      await expect.poll(server.breakRender).toBe(true);
+    },
     close: server.close,
   };
 }
