@@ -44,20 +44,12 @@ export function OpenJob({ job }: { job: DownloadJob }) {
         <JobHeading job={job} />
         {!failed && <JobPercent job={job} />}
       </View>
-      <View style={styles.controls}>
-        <JobProgress job={job} />
-        {!failed &&
-          actions.map((action) => (
-            <IconButton
-              // Pause and Resume share a key, so that the focus stays as one becomes the other.
-              key={action === 'cancel' ? action : 'toggle'}
-              icon={ACTION_ICONS[action] ?? 'close'}
-              style={styles.round}
-              {...control(action)}
-            />
-          ))}
-      </View>
-      {failed && (
+      {failed && job.doneBytes > 0 && (
+        <View style={styles.controls}>
+          <JobProgress job={job} />
+        </View>
+      )}
+      {failed ? (
         <View style={styles.remedies}>
           {actions.map((action, index) => (
             <Button
@@ -65,6 +57,19 @@ export function OpenJob({ job }: { job: DownloadJob }) {
               compact
               variant={index === 0 ? 'tonal' : 'neutral'}
               style={styles.remedy}
+              {...control(action)}
+            />
+          ))}
+        </View>
+      ) : (
+        <View style={styles.controls}>
+          <JobProgress job={job} />
+          {actions.map((action) => (
+            <IconButton
+              // Pause and Resume share a key, so that the focus stays as one becomes the other.
+              key={action === 'cancel' ? action : 'toggle'}
+              icon={ACTION_ICONS[action] ?? 'close'}
+              style={styles.round}
               {...control(action)}
             />
           ))}

@@ -6,12 +6,14 @@ import { LinkForm } from '@/components/LinkForm';
 import { NetworkNotice } from '@/components/NetworkNotice';
 import { Notice } from '@/components/Notice';
 import { Page, Screen, TopBar } from '@/components/Screen';
+import { useSharedInCount } from '@/hooks/links';
 import { useDockClearance } from '@/hooks/overlay';
 
 export function LinkScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clearance = useDockClearance();
+  const sharedInCount = useSharedInCount();
 
   return (
     <Screen>
@@ -24,7 +26,8 @@ export function LinkScreen() {
           onPress={() => navigation.navigate('Downloads')}
         />
       </TopBar>
-      <Page clearance={clearance}>
+      {/* A new key scrolls back up to the field when a link is shared in. */}
+      <Page key={sharedInCount} clearance={clearance}>
         <NetworkNotice />
         <LinkForm />
         <CurrentJobs />
