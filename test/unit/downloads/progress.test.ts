@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { KIB, MIB } from '@/constants/limits';
 import { intercept } from '../../support/faults';
-import { createRig, SIZE, until, type Rig } from './rig';
+import { createRig, MIDWAY, SIZE, until, type Rig } from './rig';
 
 const ENDLESS = { padTo: 500 * MIB, bytesPerSecond: 200 * KIB };
 
@@ -42,6 +42,13 @@ it('is stored once every 2 seconds', async () => {
   expect(writeTimes.map((time) => time - start)).toEqual([2000, 4000, 6000]);
 });
 
+it('shows every byte of a burst that is followed by a stall', async () => {
+  const rig = await createRig();
+  const { id } = await rig.downloadHalf();
+  await rig.clock.advance(250);
+  await rig.reaches(id, { state: 'running', doneBytes: MIDWAY, totalBytes: SIZE });
+});
+
 it('gives a speed that falls to zero in a stall, and goes with the run', async () => {
   const rig = await createRig();
   const { id } = await rig.downloadHalf();
@@ -49,7 +56,7 @@ it('gives a speed that falls to zero in a stall, and goes with the run', async (
   expect(speed()).toBeUndefined();
 
   await rig.clock.advance(2000);
-  expect(speed()).toBe(Math.round(rig.job(id).doneBytes / 2));
+  expect(speed()).toBe(MIDWAY / 2);
   await rig.clock.advance(5000);
   expect(speed()).toBe(0);
 

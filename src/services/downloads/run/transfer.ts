@@ -5,6 +5,7 @@ import { PortError } from '@/ports';
 import { DownloadError } from '../failure';
 import type { PartFile } from '../partFiles';
 import { RANGE_REFUSALS } from '../remote';
+import { runWithTrailingProgress } from './trailingProgress';
 import type { Run } from './types';
 
 const SPACE_CHECK_EVERY_BYTES = 4 * MIB;
@@ -44,7 +45,7 @@ export async function transfer(run: Run, file: RemoteFile, part: PartFile): Prom
 
   run.signal.addEventListener('abort', stop);
   try {
-    const result = await run.ports.transfer.run({
+    const result = await runWithTrailingProgress(run.ports, {
       url: file.finalUrl,
       to: part.path,
       offset: part.size,
