@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/App';
 import { createAndroidPorts, defineBackgroundTask } from '@/device';
-import { createServices } from '@/services';
+import { createServiceContainer } from '@/services';
 
-const services = createServices(createAndroidPorts());
+const services = createServiceContainer(createAndroidPorts());
 
 defineBackgroundTask(services.background.run);
 registerRootComponent(() => createElement(App, { services }));

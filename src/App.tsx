@@ -12,7 +12,7 @@ import { Navigation } from '@/navigation/Navigation';
 import { LookContext } from '@/providers/LookContext';
 import { ServicesContext } from '@/providers/ServicesContext';
 import { TroubleScreen } from '@/screens/Trouble';
-import type { Services } from '@/services';
+import type { ServiceContainer } from '@/services';
 
 function Root() {
   const { language, crashes } = useApp();
@@ -46,7 +46,7 @@ function Root() {
   );
 }
 
-export function App({ services }: { services: Services }) {
+export function App({ services }: { services: ServiceContainer }) {
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { App } from '@/App';
-import type { Services } from '@/services';
+import type { ServiceContainer } from '@/services';
 import type { PhoneLink } from './connect';
 import { FolderPicker } from './FolderPicker';
 import { Glyph } from './Glyph';
@@ -25,7 +25,7 @@ function Cover({ text, action, onPress }: { text: string; action: string; onPres
   );
 }
 
-export function DevPhone({ link, services }: { link: PhoneLink; services: Services }) {
+export function DevPhone({ link, services }: { link: PhoneLink; services: ServiceContainer }) {
   const { picker, away, killed, windowColor } = useStore(link.system);
   const { width } = useWindowDimensions();
   const framed = width >= FRAMED_FROM_WIDTH && !isBare;

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
-import type { Services } from '@/services';
+import type { ServiceContainer } from '@/services';
 
-export const ServicesContext = createContext<Services | null>(null);
+export const ServicesContext = createContext<ServiceContainer | null>(null);

@@ -14,10 +14,10 @@ import { createSettingsService } from './settings';
 import { createSharingService } from './sharing';
 import { createStatusService } from './statuses';
 
-export type Services = ReturnType<typeof createServices>;
+export type ServiceContainer = ReturnType<typeof createServiceContainer>;
 
 /** The whole app without its screens. The screens and the background task must share one. */
-export function createServices(ports: Ports) {
+export function createServiceContainer(ports: Ports) {
   const settings = createSettingsService({ ports });
   const connection = createConnectionService({ ports });
   const history = createHistoryService({ ports });

@@ -1,18 +1,18 @@
 import { EDITIONS } from '@/constants/sources';
 import type { MediaKind } from '@/models/media';
 import { EDITION_IDS } from '@/models/settings';
-import type { Services } from '@/services';
+import type { ServiceContainer } from '@/services';
 import { TEST_CRASH } from '../../bridge';
 import type { PhoneLink } from '../connect';
 import { breakRender } from '../renderFault';
 import { Links } from './Links';
 import { Observed } from './Observed';
-import { Group, Toggle } from './parts';
+import { Group, PanelSwitch } from './parts';
 import { usePanel } from './usePanel';
 import './Panel.css';
 
 /** Everything that happens to a phone from outside the app. */
-export function Panel({ link, services }: { link: PhoneLink; services: Services }) {
+export function Panel({ link, services }: { link: PhoneLink; services: ServiceContainer }) {
   const { calls, state, outcome, setOutcome, act } = usePanel(link);
   if (!state) return <aside className="panel" />;
   const settings = services.settings.store.getState;
@@ -41,18 +41,18 @@ export function Panel({ link, services }: { link: PhoneLink; services: Services 
       </header>
       <div className="groups">
         <Group title="Phone">
-          <Toggle
+          <PanelSwitch
             label="Airplane mode"
             on={state.connection === 'offline'}
             onChange={(on) => act(calls.setConnection(on ? 'offline' : 'wifi'))}
           />
-          <Toggle
+          <PanelSwitch
             label="On mobile data"
             on={state.connection === 'mobile'}
             disabled={state.connection === 'offline'}
             onChange={(on) => act(calls.setConnection(on ? 'mobile' : 'wifi'))}
           />
-          <Toggle
+          <PanelSwitch
             label="Fill the disk"
             on={state.diskFull}
             onChange={(on) => act(calls.setDiskFull(on))}
@@ -65,7 +65,7 @@ export function Panel({ link, services }: { link: PhoneLink; services: Services 
         </Group>
         <Group title="Messaging apps">
           {EDITION_IDS.map((edition) => (
-            <Toggle
+            <PanelSwitch
               key={edition}
               label={`Installed: ${EDITIONS[edition].name}`}
               on={state.installed[edition]}

@@ -9,14 +9,14 @@ export function Group({ title, children }: { title: string; children: ReactNode 
   );
 }
 
-interface ToggleProps {
+interface PanelSwitchProps {
   label: string;
   on: boolean;
   disabled?: boolean;
   onChange(on: boolean): void;
 }
 
-export function Toggle({ label, on, disabled, onChange }: ToggleProps) {
+export function PanelSwitch({ label, on, disabled, onChange }: PanelSwitchProps) {
   return (
     <button role="switch" aria-checked={on} disabled={disabled} onClick={() => onChange(!on)}>
       {label}

@@ -1,8 +1,8 @@
 import { use } from 'react';
 import { ServicesContext } from '@/providers/ServicesContext';
-import type { Services } from '@/services';
+import type { ServiceContainer } from '@/services';
 
-export function useApp(): Services {
+export function useApp(): ServiceContainer {
   const services = use(ServicesContext);
   if (!services) throw new Error('useApp needs <App> above it');
   return services;

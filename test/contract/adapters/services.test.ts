@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { KIB, MIB } from '@/constants/limits';
-import { createServices, type Services } from '@/services';
+import { createServiceContainer, type ServiceContainer } from '@/services';
 import { mediaBytes } from '../../support/mediaBytes';
 import {
   createAndroidPorts,
@@ -19,7 +19,7 @@ const LONG_AGO = new Date(2020, 0);
 
 /** What index.ts does. */
 function loadApp() {
-  const app = createServices(createAndroidPorts());
+  const app = createServiceContainer(createAndroidPorts());
   defineBackgroundTask(app.background.run);
   return app;
 }
@@ -35,7 +35,7 @@ function viewInWhatsApp(phone: AndroidPhone, name: string, bytes: Uint8Array | s
   fs.utimesSync(putStatus(phone, name, bytes).file, LONG_AGO, LONG_AGO);
 }
 
-async function grantFolder(phone: AndroidPhone, { statuses }: Services) {
+async function grantFolder(phone: AndroidPhone, { statuses }: ServiceContainer) {
   phone.controls.revoke();
   expect(await statuses.grant('standard')).toMatchObject({ result: 'granted' });
   await statuses.scan();
@@ -43,7 +43,7 @@ async function grantFolder(phone: AndroidPhone, { statuses }: Services) {
   return Object.values(statuses.store.getState().listings).flatMap(({ items }) => items);
 }
 
-const savedIn = ({ library }: Services) =>
+const savedIn = ({ library }: ServiceContainer) =>
   library.query({ tab: 'all', search: '', favouritesOnly: false, sort: 'name', descending: false });
 
 const holds = ({ dir }: AndroidPhone, file: string, bytes: Buffer) =>
@@ -125,7 +125,7 @@ describe('the services on the Android adapters', () => {
     await before.links.check();
     await before.links.download();
     const [id] = before.downloads.store.getState().order;
-    const jobIn = (app: Services) => app.downloads.store.getState().jobs[id];
+    const jobIn = (app: ServiceContainer) => app.downloads.store.getState().jobs[id];
     // Progress is throttled, so the free space is what shows that the bytes have arrived.
     await expect.poll(phone.ports.files.freeBytes, WAIT).toBe(freeBefore - 400 * KIB);
     before.downloads.pause(id);

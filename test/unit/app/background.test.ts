@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { DAY_MS } from '@/constants/limits';
-import { createServices } from '@/services';
+import { createServiceContainer } from '@/services';
 import { createManualClock } from '../../support/clock';
 import { BUSINESS_FOLDER, createTestPhone } from '../../support/phone';
 
@@ -12,7 +12,7 @@ beforeEach(() => {
 afterEach(() => phone.dispose());
 
 async function installWith(change) {
-  const app = createServices(phone.ports);
+  const app = createServiceContainer(phone.ports);
   const folders = [
     { uri: phone.grant(), edition: 'standard', label: null },
     { uri: phone.grant(BUSINESS_FOLDER), edition: 'business', label: null },
@@ -24,7 +24,7 @@ async function installWith(change) {
 
 async function runWithNoScreen() {
   phone.controls.setForeground(false);
-  const app = createServices(phone.ports);
+  const app = createServiceContainer(phone.ports);
   await app.background.run();
   return app;
 }
@@ -43,7 +43,7 @@ test.each([
 
   await runWithNoScreen();
 
-  const restarted = createServices(phone.ports).history;
+  const restarted = createServiceContainer(phone.ports).history;
   await restarted.load();
   expect(restarted.store.getState().entries.map((entry) => entry.displayName)).toEqual(kept);
   expect(phone.galleryNames()).toEqual([name]);

@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { createServices } from '@/services';
+import { createServiceContainer } from '@/services';
 import sample from '../../fixtures/store-v1.json';
 import { createManualClock } from '../../support/clock';
 import { createMemoryPhone } from '../../support/memoryPhone';
@@ -16,7 +16,10 @@ function openSample() {
   const { ports, dispose } = createTestPhone({ clock: createManualClock(binned.missingSince) });
   onTestFinished(dispose);
   const { keyValue, gallery, statusFolders, files } = phone.ports;
-  return { phone, ...createServices({ ...ports, keyValue, gallery, statusFolders, files }) };
+  return {
+    phone,
+    ...createServiceContainer({ ...ports, keyValue, gallery, statusFolders, files }),
+  };
 }
 
 test('settings, history and jobs open with nothing lost', async () => {

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { expect, it, vi } from 'vitest';
 import { KIB } from '@/constants/limits';
-import { createServices } from '@/services';
+import { createServiceContainer } from '@/services';
 import { startAndroidPhone } from '../../contract/androidPhone';
 import { startServerForFile, WAIT } from '../../contract/phones';
 import { createManualClock } from '../../support/clock';
@@ -14,7 +14,7 @@ const body = mediaBytes('mp4', 400 * KIB);
 it('takes a download through a pause, an offline spell and a cut', async () => {
   const { dir, ports, controls } = startAndroidPhone({}, [server.ca]);
   const clock = createManualClock();
-  const { downloads } = createServices({ ...ports, clock });
+  const { downloads } = createServiceContainer({ ...ports, clock });
   await downloads.start();
 
   const { url, ...served } = server.serve('/clip.mp4', { body, holdAt: 100 * KIB });
