@@ -1,35 +1,46 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
-import { createInstance, type FormatterModule } from 'i18next';
-import { CATALOGUES } from '@/locales';
+import { createInstance, type FormatterModule, type PostProcessorModule } from 'i18next';
+import { CATALOGUE_LOADERS } from '@/locales';
 import { chooseLocale, type Locale } from '@/models/language';
 import type { Ports } from '@/ports';
 import { createLanguageState, type Wording } from '@/stores/language';
+import { isolateText, markRightToLeftMessage } from '@/utils/bidi';
 import { createFormats } from '@/utils/format';
+import { installPluralRules } from '@/utils/pluralRules';
 import type { SettingsService } from './settings/types';
 
 export type LanguageService = ReturnType<typeof createLanguageService>;
 
-/** Writes every number in a message the local way, with nothing for a translation to forget. */
-function localNumbers(tag: string): FormatterModule {
-  const numbers = new Intl.NumberFormat(tag);
+const rightToLeftProcessor: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'rightToLeft',
+  process: markRightToLeftMessage,
+};
+
+/** Formats every interpolated value, so that catalogues need no format options or bidi marks. */
+function createValueFormatter({ tag, direction }: Locale): FormatterModule {
+  const numberFormat = new Intl.NumberFormat(tag);
   return {
     type: 'formatter',
     init() {},
     add() {},
     addCached() {},
-    format: (value) => (typeof value === 'number' ? numbers.format(value) : value),
+    format(value) {
+      if (typeof value === 'number') return numberFormat.format(value);
+      return typeof value === 'string' && direction === 'rtl' ? isolateText(value) : value;
+    },
   };
 }
 
 async function loadWording(locale: Locale): Promise<Wording> {
-  const catalogue = await CATALOGUES.en();
-  const i18n = createInstance().use(localNumbers(locale.tag));
+  const catalogue = await CATALOGUE_LOADERS[locale.language]();
+  const i18n = createInstance().use(createValueFormatter(locale)).use(rightToLeftProcessor);
   const t = await i18n.init({
-    lng: locale.tag,
+    // Plural rules must be the catalogue's, which the region can change: pt-PT differs from pt-BR.
+    lng: locale.language,
     fallbackLng: false,
-    resources: { [locale.tag]: { translation: catalogue.default } },
+    resources: { [locale.language]: { translation: catalogue.default } },
     interpolation: { escapeValue: false, alwaysFormat: true },
+    postProcess: locale.direction === 'rtl' && rightToLeftProcessor.name,
   });
   return { ...locale, i18n, formats: createFormats(locale.tag, t) };
 }
@@ -40,13 +51,17 @@ export function createLanguageService(deps: {
 }) {
   const { ports, settings } = deps;
   const store = createLanguageState();
-  const wanted = () => chooseLocale(settings.store.getState().language, ports.shell.languages());
+  installPluralRules();
+
+  const getActiveLocale = () =>
+    chooseLocale(settings.store.getState().language, ports.shell.languages());
 
   async function refresh(): Promise<void> {
-    const locale = wanted();
+    const locale = getActiveLocale();
     if (locale.tag === store.getState().wording?.tag) return;
     const wording = await loadWording(locale);
-    if (wording.tag === wanted().tag) store.setState({ wording });
+    // The active locale can change while its catalogue loads.
+    if (wording.tag === getActiveLocale().tag) store.setState({ wording });
   }
 
   return { store, refresh };
