@@ -10,11 +10,11 @@ declare module 'i18next' {
 /** Dynamic imports, so that only the catalogue of the active language is evaluated. */
 export const CATALOGUE_LOADERS: Record<Language, () => Promise<{ default: object }>> = {
   en: () => import('./en'),
-  es: () => import('./en'),
-  'pt-BR': () => import('./en'),
-  fr: () => import('./en'),
+  es: () => import('./es.json'),
+  'pt-BR': () => import('./pt-BR.json'),
+  fr: () => import('./fr.json'),
   de: () => import('./de.json'),
-  id: () => import('./en'),
-  hi: () => import('./en'),
+  id: () => import('./id.json'),
+  hi: () => import('./hi.json'),
   ar: () => import('./ar.json'),
 };
