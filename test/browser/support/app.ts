@@ -30,10 +30,21 @@ export async function driveApp(page: Page, phone: TestPhone, siteFolder: string)
     await page.locator('.app').getByRole('button').or(page.getByRole('tab')).first().waitFor();
   }
 
+  async function loadSettingsService() {
+    const service = createSettingsService({ ports: phone.ports });
+    await service.load();
+    return service;
+  }
+
   async function storeSettings(change: Partial<Settings>) {
-    const settings = createSettingsService({ ports: phone.ports });
-    await settings.load();
-    await settings.update(change);
+    const service = await loadSettingsService();
+    await service.update(change);
+  }
+
+  /** Returns the persisted settings, which can lag behind the screen. */
+  async function readSettings() {
+    const service = await loadSettingsService();
+    return service.store.getState();
   }
 
   /** Confirms the open folder picker, at a path or where it opened. */
@@ -62,6 +73,7 @@ export async function driveApp(page: Page, phone: TestPhone, siteFolder: string)
     /** Starts the app on whatever the phone holds. The panel also needs a wide viewport. */
     open,
     storeSettings,
+    readSettings,
     pickFolder,
     /** Starts past onboarding, with the edition's folder granted unless `folders` is given. */
     async start(settings: Partial<Settings> = {}, options?: { panel?: boolean }) {
