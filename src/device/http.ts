@@ -1,7 +1,7 @@
 import { fetch } from 'expo/fetch';
 import { PortError, type HttpAnswer, type HttpPort, type HttpRequest } from '@/ports';
 import { toPortError } from './errors';
-import { requestHeaders } from './requestHeaders';
+import { buildRequestHeaders } from './requestHeaders';
 
 type Response = Awaited<ReturnType<typeof fetch>>;
 
@@ -19,7 +19,7 @@ function exchange<Result>(
     signal.addEventListener('abort', giveUp);
     fetch(url, {
       method,
-      headers: requestHeaders(headers),
+      headers: buildRequestHeaders(headers),
       credentials: 'omit',
       redirect: 'manual',
       signal: connection.signal,

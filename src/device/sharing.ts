@@ -1,5 +1,5 @@
 import { clearSharedPayloads, getSharedPayloads, shareAsync } from 'expo-sharing';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, type NativeEventSubscription } from 'react-native';
 import Share, { Social } from 'react-native-share';
 import { EDITIONS } from '@/constants/sources';
 import { PortError, type PrivatePath, type SharingPort } from '@/ports';
@@ -18,11 +18,29 @@ function shareableUri(path: PrivatePath): string {
   return existingFileAt(path).uri;
 }
 
+/**
+ * `Share.open` never settles when the receiving app sets a custom activity result code, so the
+ * app's return to the foreground also counts as the end of the share.
+ */
+async function shareMultipleFiles(urls: string[], mime: string): Promise<void> {
+  let subscription: NativeEventSubscription | undefined;
+  const returnedToApp = new Promise<void>((resolve) => {
+    subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') resolve();
+    });
+  });
+  try {
+    await Promise.race([Share.open({ urls, type: mime, failOnCancel: false }), returnedToApp]);
+  } finally {
+    subscription?.remove();
+  }
+}
+
 export const sharing: SharingPort = {
   send: guarded(async ({ paths, mime }) => {
     const urls = paths.map(shareableUri);
     // A list goes out as SEND_MULTIPLE even when it holds one file, and fewer apps take that.
-    if (urls.length > 1) await Share.open({ urls, type: mime, failOnCancel: false });
+    if (urls.length > 1) await shareMultipleFiles(urls, mime);
     else if (urls[0]) await shareAsync(urls[0], { mimeType: mime });
   }),
   sendTo: guarded(async (packageName, { paths, mime }) => {

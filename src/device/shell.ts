@@ -4,7 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { AppState, BackHandler } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 import type { ShellPort } from '@/ports';
 import { watchForCrashes } from './crashes';
 import { guarded, succeeds } from './errors';
@@ -34,6 +34,7 @@ export function createShell(): ShellPort {
       remover(BackHandler.addEventListener('hardwareBackPress', listener)),
     subscribeToCrashes: watchForCrashes(),
     languages: () => getLocales().map((locale) => locale.languageTag),
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled().catch(() => false),
     readClipboard: guarded(() => getStringAsync()),
     keepAwake: (awake) =>
       onWindow(() => (awake ? activateKeepAwakeAsync : deactivateKeepAwake)(AWAKE_TAG)),

@@ -2,7 +2,7 @@ import { DownloadTask, type DownloadTaskOptions } from 'expo-file-system';
 import type { TransferPort, TransferRequest } from '@/ports';
 import { guarded } from './errors';
 import { fileAt } from './privatePaths';
-import { requestHeaders } from './requestHeaders';
+import { buildRequestHeaders } from './requestHeaders';
 
 const REPEAT_PAUSE_MS = 100;
 
@@ -24,7 +24,7 @@ async function run(request: TransferRequest): Promise<'ended' | 'stopped'> {
   if (signal.aborted) return 'stopped';
 
   const task = createTask(request, {
-    headers: requestHeaders(request.headers),
+    headers: buildRequestHeaders(request.headers),
     onProgress({ bytesWritten, totalBytes }) {
       if (signal.aborted) pause();
       request.onProgress(bytesWritten, totalBytes < 0 ? null : totalBytes);

@@ -50,6 +50,8 @@ export interface ShellPort {
   subscribeToCrashes(listener: (code: CrashCode) => void): Unsubscribe;
   /** BCP 47 tags, most preferred first. */
   languages(): string[];
+  /** Never rejects. */
+  isScreenReaderEnabled(): Promise<boolean>;
   readClipboard(): Promise<string>;
   keepAwake(awake: boolean): void;
   vibrate(feel: 'select' | 'success' | 'failure'): void;

@@ -62,6 +62,7 @@ export function startFakeAndroid({ extraCa = [] as string[], providerQueryMs = 0
     },
     setInstalled: (name: string, installed: boolean) =>
       void (installed ? device.installed.add(name) : device.installed.delete(name)),
+    setScreenReaderEnabled: (enabled: boolean) => void (device.screenReaderEnabled = enabled),
     setClipboard: (text: string) => void (device.clipboard = text),
     setLanguages: (tags: string[]) => void (device.languages = tags),
     runBackgroundTasks: () =>

@@ -1,8 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
+import { APP_VERSION } from '@/constants/version';
 import { toPortError } from '@/device/errors';
 import { BackgroundTaskResult } from '../../fakes/libraries/tasks';
 import { defineBackgroundTask, startAndroidPhone } from '../androidPhone';
-import { expectCode, putStatus, startServerForFile } from '../phones';
+import { WAIT, expectCode, putPrivate, putStatus, startServerForFile } from '../phones';
 
 const server = await startServerForFile();
 
@@ -54,6 +55,37 @@ describe('the Android adapters', () => {
 
     expect(await Promise.all(results)).toEqual(['ended', 'failed', 'stopped']);
     expect(controls.seen.unreleasedDownloads).toBe(0);
+  });
+
+  it('send the same User-Agent and Accept headers for a check and a transfer', async () => {
+    const { http, transfer } = startAndroidPhone({}, [server.ca]).ports;
+    const { url, requests } = server.serve('/headers.jpg', { body: 'bytes' });
+    const request = { url, headers: {}, signal: new AbortController().signal };
+    await http.headers({ ...request, method: 'HEAD' });
+    await transfer.run({ ...request, to: ['documents', 'a.part'], offset: 0, onProgress() {} });
+
+    const expected = { headers: { 'user-agent': `Amberkeep/${APP_VERSION}`, accept: '*/*' } };
+    expect(requests).toMatchObject([expected, expected]);
+  });
+
+  it('finish a share on return to the app when the receiver sets a custom result code', async () => {
+    const phone = startAndroidPhone({ shareResultCode: 'custom' });
+    const paths = [
+      await putPrivate(phone, ['cache', 'a.jpg'], 'a'),
+      await putPrivate(phone, ['cache', 'b.jpg'], 'b'),
+    ];
+    const share = phone.ports.sharing.send({ paths, mime: 'image/jpeg' });
+    await vi.waitFor(() => expect(phone.controls.seen.shares).toHaveLength(1), WAIT);
+    phone.controls.setForeground(false);
+    phone.controls.setForeground(true);
+
+    await expect(share).resolves.toBeUndefined();
+  });
+
+  it.each([true, false])('report that the screen reader is enabled: %s', async (enabled) => {
+    const { ports, controls } = startAndroidPhone();
+    controls.setScreenReaderEnabled(enabled);
+    expect(await ports.shell.isScreenReaderEnabled()).toBe(enabled);
   });
 
   it('run no reachability test', () => {

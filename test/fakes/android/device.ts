@@ -19,6 +19,8 @@ const expectedHabits = () => ({
   userConfirmsDelete: true,
   /** JavaScript is busy, and starts to read a response only after its connection has closed. */
   readsBodyLate: false,
+  /** The activity result of the share sheet. The receiving app can set any code. */
+  shareResultCode: 'canceled' as 'canceled' | 'custom',
 });
 export type Habits = ReturnType<typeof expectedHabits>;
 
@@ -56,6 +58,7 @@ const newDevice = (dir: string) => ({
   sharedText: null as string | null,
   foreground: true,
   hasWindow: true,
+  screenReaderEnabled: false,
   clipboard: '',
   languages: ['en-US'],
   definedTasks: new Map<string, () => Promise<unknown>>(),

@@ -30,6 +30,7 @@ function send({ url, method, headers, signal }: Call): Promise<IncomingMessage> 
     }
     const request = https.request(url, { method, signal, ca: device.trusted, agent: false });
     headers.forEach(([name, value]) => request.appendHeader(name, value));
+    if (!hasHeader(headers, 'user-agent')) request.setHeader('User-Agent', 'okhttp/4');
     device.sockets.add(request);
     request.on('close', () => device.sockets.delete(request));
     request.on('error', () => {

@@ -14,6 +14,9 @@ interface Init {
   signal?: AbortSignal;
 }
 
+/** OkHttp decodes header bytes as UTF-8, and Node as Latin-1. */
+const decodeHeader = (value: string) => Buffer.from(value, 'latin1').toString('utf8');
+
 /** Takes in the whole body whether or not anyone reads it. Only a reader is told of a cut. */
 function bufferBody(source: Readable) {
   const changes = new EventEmitter();
@@ -56,7 +59,10 @@ export async function fetch(url: string, init: Init = {}) {
   );
 
   const headers = new Map(
-    Object.entries(response.headersDistinct).map(([name, all]) => [name, all!.join(', ')]),
+    Object.entries(response.headersDistinct).map(([name, all]) => [
+      name,
+      decodeHeader(all!.join(', ')),
+    ]),
   );
   if (keepsCookies) device.cookie = headers.get('set-cookie') ?? device.cookie;
   const compressed = method !== 'HEAD' && headers.get('content-encoding') === 'gzip';

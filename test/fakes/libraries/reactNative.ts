@@ -6,6 +6,8 @@ function listen(event: string, listener: (value: string) => unknown) {
   return { remove: () => void events.off(event, listener) };
 }
 
+export const AccessibilityInfo = { isScreenReaderEnabled: async () => device.screenReaderEnabled };
+
 export const AppState = {
   get currentState() {
     return device.foreground ? 'active' : 'background';

@@ -37,6 +37,8 @@ export default {
   /** The user looks at the sheet, then closes it. */
   async open({ urls, type, failOnCancel = true }: Options & { failOnCancel?: boolean }) {
     deliver(null, providable(urls), type);
+    // RNShareImpl.onActivityResult settles the promise only for RESULT_OK and RESULT_CANCELED.
+    if (device.habits.shareResultCode === 'custom') await new Promise(() => {});
     if (failOnCancel) throw new Error('User did not share');
     return { success: false, dismissedAction: true };
   },
