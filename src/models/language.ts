@@ -14,7 +14,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 
 export interface Locale {
   language: Language;
-  /** The language with the system's region for it, which decides dates and numbers. */
+  /** The language with the system's region and numbering system for it, for dates and numbers. */
   tag: string;
   direction: 'ltr' | 'rtl';
 }
@@ -23,9 +23,12 @@ function parseTag(tag: string) {
   const [, code = '', region] = /^([a-z]+)(?:-[a-z]{4})?(?:-([a-z]{2}|\d{3})\b)?/i.exec(tag) ?? [];
   // Android before 15 can still call Indonesian by its retired code.
   const base = code.toLowerCase().replace(/^in$/, 'id');
+  // Android offers a choice of digits for Arabic: "ar-EG-u-nu-latn".
+  const numberingSystem = /-nu-([a-z]+)/.exec(tag)?.[1];
+  const subtags = [base, region?.toUpperCase(), numberingSystem && `u-nu-${numberingSystem}`];
   return {
     language: LANGUAGES.find((language) => language.split('-')[0] === base),
-    tag: region ? `${base}-${region.toUpperCase()}` : base,
+    tag: subtags.filter(Boolean).join('-'),
   };
 }
 
@@ -39,3 +42,9 @@ export function chooseLocale(choice: Settings['language'], systemTags: string[])
     direction: language === 'ar' ? 'rtl' : 'ltr',
   };
 }
+
+/**
+ * The `locales` argument for `Intl` constructors. Given only a `tag` that ICU does not list, such as
+ * "de-US", Hermes can use the system locale instead of the tag's language.
+ */
+export const getIntlLocales = ({ tag, language }: Locale) => [tag, language];

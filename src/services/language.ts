@@ -1,6 +1,6 @@
 import { createInstance, type FormatterModule, type PostProcessorModule } from 'i18next';
 import { CATALOGUE_LOADERS } from '@/locales';
-import { chooseLocale, type Locale } from '@/models/language';
+import { chooseLocale, getIntlLocales, type Locale } from '@/models/language';
 import type { Ports } from '@/ports';
 import { createLanguageState, type Wording } from '@/stores/language';
 import { isolateText, markRightToLeftMessage } from '@/utils/bidi';
@@ -17,8 +17,8 @@ const rightToLeftProcessor: PostProcessorModule = {
 };
 
 /** Formats every interpolated value, so that catalogues need no format options or bidi marks. */
-function createValueFormatter({ tag, direction }: Locale): FormatterModule {
-  const numberFormat = new Intl.NumberFormat(tag);
+function createValueFormatter(locale: Locale): FormatterModule {
+  const numberFormat = new Intl.NumberFormat(getIntlLocales(locale));
   return {
     type: 'formatter',
     init() {},
@@ -26,7 +26,7 @@ function createValueFormatter({ tag, direction }: Locale): FormatterModule {
     addCached() {},
     format(value) {
       if (typeof value === 'number') return numberFormat.format(value);
-      return typeof value === 'string' && direction === 'rtl' ? isolateText(value) : value;
+      return typeof value === 'string' && locale.direction === 'rtl' ? isolateText(value) : value;
     },
   };
 }
@@ -42,7 +42,7 @@ async function loadWording(locale: Locale): Promise<Wording> {
     interpolation: { escapeValue: false, alwaysFormat: true },
     postProcess: locale.direction === 'rtl' && rightToLeftProcessor.name,
   });
-  return { ...locale, i18n, formats: createFormats(locale.tag, t) };
+  return { ...locale, i18n, formats: createFormats(getIntlLocales(locale), t) };
 }
 
 export function createLanguageService(deps: {

@@ -9,13 +9,13 @@ type ByteUnit = 'B' | 'kB' | 'MB' | 'GB' | 'TB';
 export const startOfDay = (time: number) => new Date(time).setHours(0, 0, 0, 0);
 
 /** Units come from the catalogue: Hermes has no RelativeTimeFormat, and its units are unreliable. */
-export function createFormats(tag: string, t: TFunction) {
-  const plain = new Intl.NumberFormat(tag);
-  const twoDigits = new Intl.NumberFormat(tag, { minimumIntegerDigits: 2 });
-  const percent = new Intl.NumberFormat(tag, { style: 'percent' });
+export function createFormats(locales: string[], t: TFunction) {
+  const plain = new Intl.NumberFormat(locales);
+  const twoDigits = new Intl.NumberFormat(locales, { minimumIntegerDigits: 2 });
+  const percent = new Intl.NumberFormat(locales, { style: 'percent' });
   const calendarDay = { day: 'numeric', month: 'short', year: 'numeric' } as const;
-  const date = new Intl.DateTimeFormat(tag, calendarDay);
-  const dateTime = new Intl.DateTimeFormat(tag, {
+  const date = new Intl.DateTimeFormat(locales, calendarDay);
+  const dateTime = new Intl.DateTimeFormat(locales, {
     ...calendarDay,
     hour: 'numeric',
     minute: '2-digit',
@@ -48,6 +48,15 @@ export function createFormats(tag: string, t: TFunction) {
     bytes(count: number): string {
       const [value, unit] = prettyBytes(Math.round(count)).split(' ');
       return t(`format.${unit as ByteUnit}`, { value: Number(value) });
+    },
+
+    /** Pixel dimensions in the locale's digits, without grouping: "1080 × 1920". */
+    formatDimensions(width: number, height: number): string {
+      const ungrouped = new Intl.NumberFormat(locales, { useGrouping: false });
+      return t('media.info.pixels', {
+        width: ungrouped.format(width),
+        height: ungrouped.format(height),
+      });
     },
 
     /** A position in a video: "0:07", "1:02:03". */
