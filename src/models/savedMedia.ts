@@ -31,6 +31,10 @@ export function originHashOf(sourceName: string, sizeBytes: number): string {
 
 export const isPresent = (media: SavedMedia) => media.missingSince === undefined;
 
+/** An adopted record's `source` is inferred from its file name, so it can be wrong. */
+export const mayBeStatus = (media: SavedMedia) =>
+  media.source === 'messaging' || media.adopted === true;
+
 export const originNameOf = (media: SavedMedia) => media.originName ?? media.displayName;
 
 export function fileOf(media: SavedMedia): MediaFile {

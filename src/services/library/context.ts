@@ -16,6 +16,6 @@ export interface Records {
 
 export interface LibraryContext extends Records {
   reconciler: Reconciler;
-  /** The one queue of all changes. A batch takes many short turns, so a tap never waits long. */
-  inTurn<T>(work: () => Promise<T>): Promise<T>;
+  /** Serializes all changes. A batch enqueues many short tasks, so a tap never waits long. */
+  enqueue<T>(task: () => Promise<T>): Promise<T>;
 }

@@ -1,6 +1,6 @@
 import { checkRename } from '@/models/fileName';
 import type { RemovalSummary, RenameOutcome } from '@/models/library';
-import { originNameOf, type SavedMedia } from '@/models/savedMedia';
+import type { SavedMedia } from '@/models/savedMedia';
 import { inChunks } from './chunks';
 import type { LibraryContext } from './context';
 import { CHANGES_PER_WRITE } from './gallery/reconciler';
@@ -44,10 +44,10 @@ export async function remove(
   ids: readonly string[],
   onProgress?: (done: number) => void,
 ): Promise<RemovalSummary> {
-  const { ports, catalog, ledger, reconciler, inTurn } = context;
-  const unique = [...new Set(ids)];
+  const { ports, catalog, ledger, reconciler, enqueue } = context;
+  const uniqueIds = [...new Set(ids)];
   const summary = { removed: 0, alreadyGone: 0, failed: 0 };
-  if (!(await inTurn(reconciler.attempt))) return { ...summary, failed: unique.length };
+  if (!(await enqueue(reconciler.attempt))) return { ...summary, failed: uniqueIds.length };
 
   async function removeFileOf(id: string): Promise<keyof RemovalSummary> {
     const media = catalog.find(id);
@@ -55,31 +55,25 @@ export async function remove(
   }
 
   async function removeChunk(chunk: string[]): Promise<void> {
-    const gone: SavedMedia[] = [];
+    const deletedRecords: SavedMedia[] = [];
     for (const id of chunk) {
       const result = await removeFileOf(id).catch(() => 'failed' as const);
       const media = catalog.get(id);
-      if (media && result !== 'failed') gone.push(media);
+      if (media && result !== 'failed') deletedRecords.push(media);
       summary[result] += 1;
       onProgress?.(summary.removed + summary.alreadyGone + summary.failed);
     }
-    const statuses = gone.filter((media) => media.source === 'messaging' || media.adopted);
-    await ledger.note({
-      media: { remove: gone.map((media) => media.id) },
-      deletes: {
-        put: statuses.map((media) => ({ id: media.originHash, name: originNameOf(media) })),
-      },
-    });
+    await ledger.removeRecords(deletedRecords);
   }
 
-  await inChunks(ports.shell, unique, CHANGES_PER_WRITE, (chunk) =>
-    inTurn(() => removeChunk(chunk)),
+  await inChunks(ports.shell, uniqueIds, CHANGES_PER_WRITE, (chunk) =>
+    enqueue(() => removeChunk(chunk)),
   );
   return summary;
 }
 
 export function setFavourite(
-  { ports, catalog, ledger, inTurn }: LibraryContext,
+  { ports, catalog, ledger, enqueue }: LibraryContext,
   ids: readonly string[],
   favourite: boolean,
 ): Promise<void> {
@@ -89,6 +83,6 @@ export function setFavourite(
       .filter((media) => Boolean(media.favourite) !== favourite)
       .map((media) => ({ ...media, favourite }));
   return inChunks(ports.shell, ids, CHANGES_PER_WRITE, (chunk) =>
-    inTurn(() => ledger.commit({ media: { put: changed(chunk) } })),
+    enqueue(() => ledger.commit({ media: { put: changed(chunk) } })),
   );
 }

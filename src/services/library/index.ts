@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { coalesceCalls } from '@/utils/coalesce';
 import { createCatalog } from './catalog';
 import { createViews } from './catalog/views';
 import type { LibraryContext, LibraryPorts } from './context';
@@ -19,10 +20,9 @@ export function createLibraryService({ ports }: { ports: LibraryPorts }): Librar
   const ledger = createLedger(ports, catalog, publish);
   const reconciler = createReconciler({ ports, catalog, ledger });
   const queue = pLimit(1);
-  const context: LibraryContext = { ports, catalog, ledger, reconciler, inTurn };
+  const context: LibraryContext = { ports, catalog, ledger, reconciler, enqueue };
   const saveStatuses = createStatusSaver(context);
   let loading: Promise<void> | undefined;
-  let waitingReconcile: Promise<void> | undefined;
 
   function load(): Promise<void> {
     return (loading ??= queue(async () => {
@@ -35,9 +35,9 @@ export function createLibraryService({ ports }: { ports: LibraryPorts }): Librar
     }));
   }
 
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
+  function enqueue<T>(task: () => Promise<T>): Promise<T> {
     void load();
-    return queue(work);
+    return queue(task);
   }
 
   return {
@@ -45,25 +45,17 @@ export function createLibraryService({ ports }: { ports: LibraryPorts }): Librar
     load,
     loadRecent: ledger.readRecent,
 
-    // A run that has not yet begun will see all that a second one would.
-    reconcile: () =>
-      (waitingReconcile ??= inTurn(async () => {
-        waitingReconcile = undefined;
-        await reconciler.attempt();
-        await catalog.prepare(ports.shell);
-      })),
+    reconcile: coalesceCalls(async () => {
+      await reconciler.attempt();
+      await catalog.prepare(ports.shell);
+    }, enqueue),
 
     saveStatuses: (items, options) => load().then(() => saveStatuses(items, options)),
-    saveDownload: (download) => inTurn(() => saveDownload(context, download)).catch(failureOf),
-    rename: (id, typedName) => inTurn(() => rename(context, id, typedName)),
+    saveDownload: (download) => enqueue(() => saveDownload(context, download)).catch(failureOf),
+    rename: (id, typedName) => enqueue(() => rename(context, id, typedName)),
     remove: (ids, onProgress) => remove(context, ids, onProgress),
     setFavourite: (ids, favourite) => setFavourite(context, ids, favourite),
-
-    forgetDeletesExcept: (listedHashes) =>
-      inTurn(() => {
-        const unlisted = [...ledger.deletes.keys()].filter((hash) => !listedHashes.has(hash));
-        return ledger.note({ deletes: { remove: unlisted } });
-      }),
+    pruneDeletes: (listedNames) => enqueue(() => ledger.pruneDeletes(listedNames)),
 
     isSaved: catalog.isSaved,
     find: catalog.find,

@@ -14,11 +14,13 @@ import type { LibraryState } from '@/stores/library';
 
 export interface SaveOptions {
   /**
-   * `asked` saves everything. `automatic` passes over what is saved or was deleted.
+   * `asked` saves every item. `automatic` skips items that are saved or were deleted.
    * `repair` only replaces short copies of files that have since grown.
    */
   mode: 'asked' | 'automatic' | 'repair';
   onProgress?(done: number, total: number): void;
+  /** Evaluated just before each item is saved. True skips the item. */
+  isCancelled?(item: StatusItem): boolean;
 }
 
 export interface FinishedDownload {
@@ -36,14 +38,14 @@ export interface LibraryService {
   load(): Promise<void>;
   reconcile(): Promise<void>;
 
-  /** One outcome for each item that was not passed over. Never rejects. */
+  /** One outcome for each item that was not skipped. Never rejects. */
   saveStatuses(items: readonly StatusItem[], options: SaveOptions): Promise<SaveOutcome[]>;
   saveDownload(download: FinishedDownload): Promise<SaveOutcome>;
   rename(id: string, typedName: string): Promise<RenameOutcome>;
   remove(ids: readonly string[], onProgress?: (done: number) => void): Promise<RemovalSummary>;
   setFavourite(ids: readonly string[], favourite: boolean): Promise<void>;
-  /** Forgets the deletes that autosave honours, except those of statuses still listed. */
-  forgetDeletesExcept(listedHashes: ReadonlySet<string>): Promise<void>;
+  /** Drops the delete marker of every status that is not in `listedNames`. Never rejects. */
+  pruneDeletes(listedNames: ReadonlySet<string>): Promise<void>;
 
   // These are for store selectors: each keeps its answer's identity until the library changes.
   isSaved(originHash: string): boolean;

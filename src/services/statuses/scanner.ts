@@ -4,41 +4,48 @@ import type { StatusItem } from '@/models/status';
 import { newestFirst, type FolderListing } from '@/models/statusList';
 import { errorCodeOf } from '@/ports';
 import type { StatusesStore } from '@/stores/statuses';
+import { coalesceCalls } from '@/utils/coalesce';
 import { createBreather } from '@/utils/slices';
-import { coalesce } from './coalesce';
-import { firstSighting, needsReading, read, WATCH_MS, type Sighting } from './sighting';
+import { createScanEntry, refreshScanEntry, type ScanEntry } from './scanEntry';
 import type { StatusDependencies } from './types';
 
 // Fewer files than this are read before a progress bar could be seen.
 const PROGRESS_STEP = 20;
 
+interface FolderScan {
+  entriesByUri: Map<string, ScanEntry>;
+  /** Includes children that are not statuses, such as `.nomedia`. */
+  childCount: number;
+}
+
 export type Scanner = ReturnType<typeof createScanner>;
 
 export function createScanner({ ports, settings }: StatusDependencies, store: StatusesStore) {
-  const sightingsByFolder = new Map<string, Map<string, Sighting>>();
+  const scansByFolderUri = new Map<string, FolderScan>();
 
-  const grantedUris = () => settings.store.getState().folders.map(({ uri }) => uri);
-  const listingOf = (folderUri: string) => store.getState().listings[folderUri];
+  const getGrantedUris = () => settings.store.getState().folders.map(({ uri }) => uri);
+  const isGranted = (folderUri: string) => getGrantedUris().includes(folderUri);
+  const getListing = (folderUri: string) => store.getState().listings[folderUri];
 
-  function publish(folderUri: string, { access, items }: FolderListing) {
-    const before = listingOf(folderUri);
+  function publishListing(folderUri: string, { access, items }: FolderListing) {
+    const previous = getListing(folderUri);
     const listing = {
       access,
-      items: before && shallow(before.items, items) ? before.items : items,
+      items: previous && shallow(previous.items, items) ? previous.items : items,
     };
-    if (shallow(before, listing)) return;
+    if (shallow(previous, listing)) return;
     store.setState(({ listings }) => ({ listings: { ...listings, [folderUri]: listing } }));
   }
 
-  async function readAll(sightings: Sighting[]) {
-    const breathe = createBreather(ports.shell);
-    const showsProgress = sightings.filter(({ readAt }) => readAt === 0).length > PROGRESS_STEP;
-    for (const [done, sighting] of sightings.entries()) {
-      if (showsProgress && done % PROGRESS_STEP === 0) {
-        store.setState({ scanning: { done, total: sightings.length } });
+  async function refreshEntries(entries: ScanEntry[]) {
+    const yieldIfDue = createBreather(ports.shell);
+    const showsProgress = entries.filter(({ readAt }) => readAt === 0).length > PROGRESS_STEP;
+    for (const [index, entry] of entries.entries()) {
+      if (showsProgress && index % PROGRESS_STEP === 0) {
+        store.setState({ scanning: { done: index, total: entries.length } });
       }
-      await read(sighting, ports);
-      await breathe();
+      await refreshScanEntry(entry, ports);
+      await yieldIfDue();
     }
     if (showsProgress) store.setState({ scanning: null });
   }
@@ -50,48 +57,70 @@ export function createScanner({ ports, settings }: StatusDependencies, store: St
     } catch (error) {
       return errorCodeOf(error) === 'grant-lost'
         ? { access: 'lost', items: [] }
-        : { access: 'failed', items: listingOf(folderUri)?.items ?? [] };
+        : { access: 'failed', items: getListing(folderUri)?.items ?? [] };
     }
 
-    const known = sightingsByFolder.get(folderUri);
-    const sightings = uris.flatMap((uri) => known?.get(uri) ?? firstSighting(uri, folderUri) ?? []);
-    await readAll(sightings.filter(needsReading));
-    sightingsByFolder.set(folderUri, new Map(sightings.map((seen) => [seen.file.uri, seen])));
-    return { access: 'open', items: sightings.flatMap(({ item }) => item ?? []).sort(newestFirst) };
+    const cached = scansByFolderUri.get(folderUri)?.entriesByUri;
+    const entries = uris.flatMap(
+      (uri) => cached?.get(uri) ?? createScanEntry(uri, folderUri) ?? [],
+    );
+    await refreshEntries(entries.filter((entry) => entry.needsRead));
+    scansByFolderUri.set(folderUri, {
+      entriesByUri: new Map(entries.map((entry) => [entry.file.uri, entry])),
+      childCount: uris.length,
+    });
+    return { access: 'open', items: entries.flatMap(({ item }) => item ?? []).sort(newestFirst) };
   }
 
   function dropForgottenFolders() {
     for (const folderUri of Object.keys(store.getState().listings)) {
-      if (grantedUris().includes(folderUri)) continue;
-      sightingsByFolder.delete(folderUri);
+      if (isGranted(folderUri)) continue;
+      scansByFolderUri.delete(folderUri);
       store.setState(({ listings: { [folderUri]: _forgotten, ...listings } }) => ({ listings }));
     }
   }
 
+  /** Undefined unless the folder's last scan succeeded. */
+  const getCurrentScan = (folderUri: string) =>
+    getListing(folderUri)?.access === 'open' ? scansByFolderUri.get(folderUri) : undefined;
+
+  const getEntries = () =>
+    getGrantedUris().flatMap((uri) => [...(getCurrentScan(uri)?.entriesByUri.values() ?? [])]);
+
   return {
-    /** Lists every granted folder, those on show first. Never rejects. */
-    scan: coalesce(async () => {
-      const shownUris = shownFolders(settings.store.getState()).map(({ uri }) => uri);
-      for (const folderUri of new Set([...shownUris, ...grantedUris()])) {
-        if (grantedUris().includes(folderUri)) publish(folderUri, await scanFolder(folderUri));
+    /** Lists every granted folder, the visible ones first. Never rejects. */
+    scan: coalesceCalls(async () => {
+      const visibleUris = shownFolders(settings.store.getState()).map(({ uri }) => uri);
+      for (const folderUri of new Set([...visibleUris, ...getGrantedUris()])) {
+        if (isGranted(folderUri)) publishListing(folderUri, await scanFolder(folderUri));
       }
       dropForgottenFolders();
     }),
 
-    /** What the last scan saw. It is `complete` when nothing was out of its reach. */
-    survey(): { sightings: Sighting[]; complete: boolean } {
-      const granted = grantedUris();
-      const open = granted.filter((uri) => listingOf(uri)?.access === 'open');
-      const sightings = open.flatMap((uri) => [...(sightingsByFolder.get(uri)?.values() ?? [])]);
-      const allOpen = open.length > 0 && open.length === granted.length;
-      return { sightings, complete: allOpen && sightings.every(({ item }) => item !== null) };
+    isGranted,
+    getEntries,
+
+    /**
+     * Whether a status that the last scan did not list has really expired. A listing without even
+     * `.nomedia` does not count, because Android returns no children when its query fails.
+     */
+    isScanComplete(): boolean {
+      const scans = getGrantedUris().map(getCurrentScan);
+      return scans.length > 0 && scans.every((scan) => scan !== undefined && scan.childCount > 0);
     },
 
-    /** Has the next scans read these files again, however old they are. */
-    watch(items: readonly StatusItem[]) {
+    /** Makes the next scan read the size of every file. */
+    invalidateEntries() {
+      for (const entry of getEntries()) entry.needsRead = true;
+    },
+
+    /** Restarts the watch period of each of `items`. */
+    markSaved(items: readonly StatusItem[]) {
       for (const { folderUri, uri } of items) {
-        const sighting = sightingsByFolder.get(folderUri)?.get(uri);
-        if (sighting) sighting.watchUntil = ports.clock.now() + WATCH_MS;
+        const entry = scansByFolderUri.get(folderUri)?.entriesByUri.get(uri);
+        if (!entry) continue;
+        entry.savedAt = ports.clock.now();
+        entry.needsRead = true;
       }
     },
   };

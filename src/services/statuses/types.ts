@@ -5,5 +5,5 @@ import type { SettingsService } from '../settings/types';
 export interface StatusDependencies {
   ports: Pick<Ports, 'clock' | 'shell' | 'statusFolders'>;
   settings: SettingsService;
-  library: Pick<LibraryService, 'forgetDeletesExcept' | 'saveStatuses'>;
+  library: Pick<LibraryService, 'pruneDeletes' | 'saveStatuses'>;
 }

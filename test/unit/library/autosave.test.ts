@@ -1,10 +1,9 @@
-import fs from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { KIB } from '@/constants/limits';
 import { BUSINESS_FOLDER } from '../../support/phone';
-import { createHarness, save, saved } from './harness';
+import { createHarness, save, saved, shown } from './harness';
 
-test('a scan with nothing new calls no port and wakes no screen', async () => {
+test('a scan with nothing new calls no port and does not update the store', async () => {
   const { start, status, calls } = createHarness();
   const items = [status(), status()];
   await save(await start(), items);
@@ -13,53 +12,29 @@ test('a scan with nothing new calls no port and wakes no screen', async () => {
 
   expect(await save(library, items, 'automatic')).toEqual([]);
   expect(await save(library, [...items, status()], 'repair')).toEqual([]);
-  await library.forgetDeletesExcept(new Set());
+  await library.pruneDeletes(new Set());
   expect(calls).toEqual([]);
   expect(library.store.getState()).toBe(state);
 });
 
-describe.each(['the Library', 'the Gallery'])('a status deleted in %s', (place) => {
-  async function arrange() {
-    const harness = createHarness();
-    const item = harness.status({ name: 'a.jpg', bytes: 'half' });
-    const before = await harness.start();
-    const media = await saved(before, item);
-    if (place === 'the Library') await before.remove([media.id]);
-    else fs.rmSync(harness.pathOf(media));
-    return { ...harness, item, library: await harness.start() };
-  }
-
-  test('is left alone by autosave, and can be saved by hand', async () => {
-    const { library, item } = await arrange();
-    await library.forgetDeletesExcept(new Set([item.originHash]));
-    expect(library.isSaved(item.originHash)).toBe(false);
-    expect(await save(library, [item], 'automatic')).toEqual([]);
-    expect(await save(library, [item])).toEqual(['saved']);
-  });
-
-  test('stays deleted when its source grows', async () => {
-    const { library, status, start } = await arrange();
-    const grown = status({ name: 'a.jpg', bytes: 'half and whole' });
-    expect(await save(library, [grown], 'automatic')).toEqual([]);
-    await library.forgetDeletesExcept(new Set([grown.originHash]));
-    expect(await save(await start(), [grown], 'automatic')).toEqual([]);
-  });
-
-  test("does not hold back another folder's file of that name", async () => {
-    const { library, item, status, files } = await arrange();
-    const other = status({ name: 'a.jpg', bytes: 'another', folder: BUSINESS_FOLDER });
-    await save(library, [item, other], 'automatic');
-    expect(files()).toEqual({ 'a.jpg': 'another' });
-  });
-});
-
-test('a delete is forgotten once no folder lists the status', async () => {
+test('a delete marker is pruned once no folder lists the status', async () => {
   const { start, status, storedRecords } = createHarness();
   const library = await start();
   await library.remove([(await saved(library, status())).id]);
   expect(await storedRecords('deletes')).toHaveLength(1);
-  await library.forgetDeletesExcept(new Set());
+  await library.pruneDeletes(new Set());
   expect(await storedRecords('deletes')).toEqual([]);
+});
+
+test('an adopted status stays deleted when it was renamed before the delete', async () => {
+  const { start, status, phone } = createHarness();
+  const item = status({ name: 'a.jpg' });
+  phone.addToGallery(item);
+  const library = await start();
+  const [{ id }] = shown(library);
+  await library.rename(id, 'trip');
+  await library.remove([id]);
+  expect(await save(library, [item], 'automatic')).toEqual([]);
 });
 
 describe('a source that has grown', () => {

@@ -39,7 +39,7 @@ async function withTwoFiles() {
 
 test.each([
   ['truncated JSON', (text: string) => text.slice(0, -40)],
-  ['empty text', () => ''],
+  ['blank text', () => ' '],
   ['null', () => 'null'],
   ['a bare array', (text: string) => JSON.stringify(JSON.parse(text).records)],
   ['records that are no list', () => '{"version":1,"records":{}}'],

@@ -1,7 +1,9 @@
 import fs from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { SPARE_BYTES } from '@/constants/limits';
+import { createLibraryService } from '@/services/library';
 import { failing, type Interceptor } from '../../support/faults';
+import { createMemoryPhone } from '../../support/memoryPhone';
 import { createHarness, namesIn, save, saved } from './harness';
 
 const following =
@@ -77,6 +79,22 @@ describe('statuses', () => {
     const items = [status(), status(), status()];
     fs.rmSync(items[1].path);
     expect(await save(await start(), items)).toEqual(['saved', 'expired', 'saved']);
+  });
+
+  test('that expire after they were saved are reported as duplicates', async () => {
+    const { start, status } = createHarness();
+    const library = await start();
+    const item = status();
+    await saved(library, item);
+    fs.rmSync(item.path);
+    expect(await save(library, [item])).toEqual(['duplicate']);
+  });
+
+  test('are refused unless the staged copy and the gallery copy both fit', async () => {
+    const { ports, addStatus } = createMemoryPhone();
+    const item = addStatus('a.mp4', 2 * SPARE_BYTES);
+    ports.files.freeBytes = async () => 2 * item.size - 1;
+    expect(await save(createLibraryService({ ports }), [item])).toEqual(['no-space']);
   });
 
   test('that expire just after the copy are kept', async () => {

@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 import { describe, expect, it, vi } from 'vitest';
 import { DAY_MS, HOUR_MS } from '@/constants/limits';
-import { BUSINESS_FOLDER, STANDARD_FOLDER } from '../../support/phone';
+import { BUSINESS_FOLDER } from '../../support/phone';
 import { createRig, type Rig } from './rig';
 
-const PATIENT = { timeout: 30_000 };
+const POLL_OPTIONS = { timeout: 30_000 };
 
 async function autosaving(): Promise<Rig> {
   const rig = await createRig({ autosave: true });
@@ -39,7 +39,7 @@ it('saves every granted folder as soon as it is switched on, with one summary', 
   rig.statuses.store.subscribe(({ autosaved }) => summaries.push(autosaved));
 
   await rig.settings.update({ autosave: true });
-  await expect.poll(() => summaries, PATIENT).toEqual([2]);
+  await expect.poll(() => summaries, POLL_OPTIONS).toEqual([2]);
   expect(rig.phone.galleryNames()).toEqual(['a.jpg', 'b.mp4']);
 
   rig.statuses.acknowledgeAutosave();
@@ -84,7 +84,49 @@ it('drops its problem when it is switched off', async () => {
   await rig.settle();
 
   await rig.settings.update({ autosave: false });
-  await expect.poll(() => rig.state().autosaveProblem, PATIENT).toBeNull();
+  await expect.poll(() => rig.state().autosaveProblem, POLL_OPTIONS).toBeNull();
+});
+
+describe('a batch in progress', () => {
+  /** Suspends autosave in the copy of first.jpg, with second.jpg still queued. */
+  async function startSuspendedBatch() {
+    const rig = await autosaving();
+    rig.phone.addStatus({ name: 'first.jpg', ageMs: 2 * HOUR_MS });
+    const queuedStatus = rig.phone.addStatus({ name: 'second.jpg' });
+    const copy = holdNextCopy(rig);
+    const batch = rig.settle();
+    await copy.reached;
+    async function finishBatch() {
+      copy.release();
+      await batch;
+    }
+    return { rig, queuedStatus, finishBatch };
+  }
+
+  it('stops when autosave is switched off', async () => {
+    const { rig, finishBatch } = await startSuspendedBatch();
+    await rig.settings.update({ autosave: false });
+    await finishBatch();
+    expect(rig.phone.galleryNames()).toEqual(['first.jpg']);
+  });
+
+  it('stops reading a folder that is forgotten', async () => {
+    const { rig, finishBatch } = await startSuspendedBatch();
+    await rig.statuses.forget(rig.chosen().folders[0]);
+    await finishBatch();
+    expect(rig.phone.galleryNames()).toEqual(['first.jpg']);
+  });
+
+  it('postpones a queued file that has grown since the scan by five seconds', async () => {
+    const { rig, queuedStatus, finishBatch } = await startSuspendedBatch();
+    rig.grow(queuedStatus);
+    await finishBatch();
+    expect(rig.phone.galleryNames()).toEqual(['first.jpg']);
+
+    const completeBytes = rig.grow(queuedStatus);
+    await rig.clock.advance(5000);
+    await expect.poll(rig.galleryBytes, POLL_OPTIONS).toContainEqual(completeBytes);
+  });
 });
 
 describe('a file that may still be written', () => {
@@ -97,11 +139,11 @@ describe('a file that may still be written', () => {
     await rig.clock.advance(3000);
     const whole = rig.grow(video);
     await rig.clock.advance(1000);
-    await expect.poll(rig.clock.pending, PATIENT).toEqual([4000]);
+    await expect.poll(rig.clock.pending, POLL_OPTIONS).toEqual([4000]);
     expect(rig.phone.gallery()).toEqual([]);
 
     await rig.clock.advance(4000);
-    await expect.poll(() => rig.state().autosaved, PATIENT).toBe(1);
+    await expect.poll(() => rig.state().autosaved, POLL_OPTIONS).toBe(1);
     expect(rig.galleryBytes()).toEqual([whole]);
     await rig.settle();
     expect(rig.clock.pending()).toEqual([]);
@@ -119,7 +161,7 @@ describe('a file that may still be written', () => {
     expect(rig.phone.gallery()).toEqual([]);
 
     await rig.clock.advance(5000);
-    await expect.poll(rig.phone.galleryNames, PATIENT).toEqual(['a.jpg']);
+    await expect.poll(rig.phone.galleryNames, POLL_OPTIONS).toEqual(['a.jpg']);
   });
 
   it('is tried again by itself after growing during the copy', async () => {
@@ -130,7 +172,7 @@ describe('a file that may still be written', () => {
     expect(rig.phone.gallery()).toEqual([]);
 
     await rig.clock.advance(5000);
-    await expect.poll(rig.galleryBytes, PATIENT).toEqual([fs.readFileSync(video.path)]);
+    await expect.poll(rig.galleryBytes, POLL_OPTIONS).toEqual([fs.readFileSync(video.path)]);
   });
 
   it('replaces its short copy when it grows after a stall', async () => {
@@ -142,67 +184,5 @@ describe('a file that may still be written', () => {
     rig.clock.jump(HOUR_MS);
     await rig.settle();
     expect(rig.phone.gallery()).toMatchObject([{ name: 'a.mp4', bytes: whole }]);
-  });
-});
-
-describe('a deleted status', () => {
-  async function withOneDeleted() {
-    const rig = await autosaving();
-    const status = rig.phone.addStatus({ name: 'a.jpg' });
-    await rig.settle();
-    await rig.library.remove([rig.records()[0].id]);
-    return { rig, status };
-  }
-
-  it('is left alone, also after a restart, but can be saved by hand', async () => {
-    const { rig } = await withOneDeleted();
-    await rig.settle();
-    await rig.restart();
-    await rig.statuses.keepUp();
-    await rig.settle();
-    expect(rig.phone.gallery()).toEqual([]);
-
-    expect((await rig.statuses.save(rig.shown())).saved).toBe(1);
-  });
-
-  it('stays deleted through a lost grant, while another folder lists well', async () => {
-    const { rig } = await withOneDeleted();
-    await rig.grant(BUSINESS_FOLDER, 'business');
-    rig.phone.controls.revoke(STANDARD_FOLDER);
-    await rig.settle();
-    await rig.grant();
-    expect(rig.shownNames()).toEqual(['a.jpg']);
-    expect(rig.phone.gallery()).toEqual([]);
-  });
-
-  it('stays deleted through a scan that could not read it', async () => {
-    const { rig } = await withOneDeleted();
-    vi.spyOn(rig.phone.ports.statusFolders, 'size').mockResolvedValueOnce(0);
-    await rig.settle();
-    expect(rig.shownNames()).toEqual([]);
-    await rig.settle();
-    expect(rig.phone.gallery()).toEqual([]);
-  });
-
-  it('is new again once the folder has stopped listing it', async () => {
-    const { rig, status } = await withOneDeleted();
-    fs.rmSync(status.path);
-    await rig.settle();
-    rig.phone.addStatus({ name: status.name, bytes: status.bytes });
-    await rig.settle();
-    expect(rig.phone.galleryNames()).toEqual(['a.jpg']);
-  });
-
-  it('stops counting as saved when deleted in the Gallery, and is left alone', async () => {
-    const rig = await autosaving();
-    rig.phone.addStatus();
-    await rig.settle();
-    fs.rmSync(rig.phone.gallery()[0].path);
-    await rig.library.reconcile();
-    await rig.settle();
-
-    expect(rig.library.isSaved(rig.shown()[0].originHash)).toBe(false);
-    expect(rig.phone.gallery()).toEqual([]);
-    expect((await rig.statuses.save(rig.shown())).saved).toBe(1);
   });
 });

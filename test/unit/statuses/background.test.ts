@@ -1,4 +1,5 @@
 import { expect, it, vi } from 'vitest';
+import { HOUR_MS } from '@/constants/limits';
 import type { Settings } from '@/models/settings';
 import { BUSINESS_FOLDER } from '../../support/phone';
 import { createRig } from './rig';
@@ -54,4 +55,18 @@ it('makes one copy of each beside a save on screen', async () => {
     rig.settle(),
   ]);
   expect(rig.phone.galleryNames()).toEqual(['a.jpg', 'b.mp4', 'c.jpg']);
+});
+
+it('replaces a short copy whose source resumed long after the last scan', async () => {
+  const rig = await createRig({ autosave: true, backgroundAutosave: true });
+  const video = rig.phone.addStatus({ kind: 'video' });
+  await rig.grant();
+  rig.clock.jump(HOUR_MS);
+  await rig.settle();
+
+  rig.phone.controls.setForeground(false);
+  const completeBytes = rig.grow(video);
+  rig.clock.jump(HOUR_MS);
+  await rig.statuses.saveInBackground();
+  expect(rig.galleryBytes()).toEqual([completeBytes]);
 });

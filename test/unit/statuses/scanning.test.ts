@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { expect, it, vi } from 'vitest';
-import { HOUR_MS, MINUTE_MS } from '@/constants/limits';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/limits';
 import { PortError } from '@/ports';
 import { STANDARD_FOLDER } from '../../support/phone';
 import { createRig, type Rig } from './rig';
@@ -149,4 +149,32 @@ it('joins overlapping refreshes without losing a later change', async () => {
   await Promise.all(later);
   expect(rig.shownNames()).toEqual(['late.jpg']);
   expect(list).toHaveBeenCalledTimes(2);
+});
+
+it('reads a saved file again after the clock is set back', async () => {
+  const rig = await createRig();
+  const video = rig.phone.addStatus({ kind: 'video' });
+  await rig.grant();
+  rig.clock.jump(-DAY_MS);
+  await rig.statuses.save(rig.shown());
+
+  const completeBytes = rig.grow(video);
+  await rig.statuses.scan();
+  expect(rig.shown()[0].size).toBe(completeBytes.length);
+});
+
+it('returns to one listing per rescan after a status expires during autosave', async () => {
+  const rig = await createRig({ autosave: true });
+  rig.phone.addStatus();
+  await rig.grant();
+  await rig.restart();
+  const expiringStatus = rig.phone.addStatus();
+  await rig.statuses.scan();
+  fs.rmSync(expiringStatus.path);
+  await rig.statuses.keepUp();
+  await rig.settle();
+
+  const getCallCounts = countCalls(rig);
+  await rig.settle();
+  expect(getCallCounts()).toEqual({ list: 1, size: 0, modifiedAt: 0 });
 });

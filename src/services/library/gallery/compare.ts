@@ -14,7 +14,10 @@ const TIME_PRECISION_MS = 2 * SECOND_MS;
 
 export interface Differences {
   changed: Map<string, SavedMedia>;
+  /** Ids of second records for one file. */
   obsolete: string[];
+  /** Records hidden for longer than `HIDDEN_FOR_MS`. */
+  expired: SavedMedia[];
   /** The files that no record accounts for. */
   strays: Set<GalleryFile>;
 }
@@ -99,7 +102,7 @@ async function pairChanged({ ports }: Records, unpaired: SavedMedia[], into: Dif
 /** Changes nothing, and rejects if the gallery fails to answer any question. */
 export async function compareWithGallery(records: Records): Promise<Differences> {
   const { gallery, clock } = records.ports;
-  const found: Differences = { changed: new Map(), obsolete: [], strays: new Set() };
+  const found: Differences = { changed: new Map(), obsolete: [], expired: [], strays: new Set() };
   const unpaired = await pairUnchanged(records, await gallery.list(), found);
   if (found.strays.size > 0 && unpaired.length > 0) await pairChanged(records, unpaired, found);
 
@@ -108,7 +111,7 @@ export async function compareWithGallery(records: Records): Promise<Differences>
     const { id, missingSince } = media;
     if (found.changed.has(id)) continue;
     if (missingSince === undefined) found.changed.set(id, { ...media, missingSince: now });
-    else if (now - missingSince > HIDDEN_FOR_MS) found.obsolete.push(id);
+    else if (now - missingSince > HIDDEN_FOR_MS) found.expired.push(media);
   }
   return found;
 }

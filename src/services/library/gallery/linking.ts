@@ -1,5 +1,5 @@
 import { mediaTypeOfName } from '@/models/mediaType';
-import { originHashOf, originNameOf, type SavedMedia } from '@/models/savedMedia';
+import { mayBeStatus, originHashOf, originNameOf, type SavedMedia } from '@/models/savedMedia';
 import type { GalleryFile } from '@/ports';
 import { newId } from '@/utils/id';
 import { inChunks } from '../chunks';
@@ -39,7 +39,7 @@ export function linkTo(media: SavedMedia, file: GalleryFile): SavedMedia {
     kind: file.kind,
     fileModifiedAt: file.modifiedAt,
     ...(file.durationMs !== null && { durationMs: file.durationMs }),
-    ...(media.source === 'messaging' && originName !== file.name && { originName }),
+    ...(mayBeStatus(media) && originName !== file.name && { originName }),
   };
 }
 

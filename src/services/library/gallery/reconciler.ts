@@ -18,18 +18,19 @@ export function createReconciler(records: Records) {
   /** Once it resolves, every record on show points at its own file. */
   async function run(): Promise<void> {
     await ledger.catchUp();
-    const { changed, obsolete, strays } = await compareWithGallery(records);
+    const { changed, obsolete, expired, strays } = await compareWithGallery(records);
     await inChunks(ports.shell, [...changed.values()], CHANGES_PER_WRITE, (put) =>
-      ledger.note({ media: { put } }),
+      ledger.recordChange({ media: { put } }),
     );
     await inChunks(ports.shell, obsolete, CHANGES_PER_WRITE, (remove) =>
-      ledger.note({ media: { remove } }),
+      ledger.recordChange({ media: { remove } }),
     );
+    await inChunks(ports.shell, expired, CHANGES_PER_WRITE, ledger.removeRecords);
     await replayJournal(records, strays);
     // Oldest first, which leaves the newest on the last pages, where start-up looks for them.
     const unknown = [...strays].sort((a, b) => a.modifiedAt - b.modifiedAt);
     await inChunks(ports.shell, unknown, ADOPTIONS_PER_WRITE, async (files) =>
-      ledger.note({ media: { put: (await measure(ports, files)).map(adopt) } }),
+      ledger.recordChange({ media: { put: (await measure(ports, files)).map(adopt) } }),
     );
     hasRun = true;
   }

@@ -24,7 +24,7 @@ async function replayAddition(records: Records, id: string, step: Addition, file
       ? files.find(isNamedAfter(step.media.displayName))
       : await withDigest(records, files, () => ports.files.digest(step.from));
   if (added) await finishAddition(records, id, step, added);
-  else await ledger.note({ journal: { remove: [id] } });
+  else await ledger.recordChange({ journal: { remove: [id] } });
   return added;
 }
 
@@ -36,13 +36,13 @@ async function replayRenaming(records: Records, id: string, step: Renaming, file
   if (!isPresent(media)) {
     const [copy] = named;
     const put = copy ? [linkTo(media, copy)] : [];
-    await ledger.note({ media: { put }, journal: { remove: [id] } });
+    await ledger.recordChange({ media: { put }, journal: { remove: [id] } });
     return copy;
   }
   const copy = await withDigest(records, named, () => ports.gallery.digest(media.fileUri));
   if (copy) await removeFile(records, copy.uri);
   if (step.retry) await renameFile(records, media, { ...step, retry: false });
-  else await ledger.note({ journal: { remove: [id] } });
+  else await ledger.recordChange({ journal: { remove: [id] } });
   return copy;
 }
 
@@ -64,7 +64,7 @@ export async function replayJournal(records: Records, strays: Set<GalleryFile>):
   for (const { id, step } of [...ledger.journal.values()]) {
     const media = step.action === 'add' ? step.media : catalog.get(id);
     if (!media) {
-      await ledger.note({ journal: { remove: [id] } });
+      await ledger.recordChange({ journal: { remove: [id] } });
       continue;
     }
     const files = await straysLike(records, strays, media);

@@ -20,7 +20,7 @@ export async function removeFile({ ports }: Records, uri: string): Promise<boole
 
 /** Stores a record and closes its journal entry, in one transaction. */
 async function conclude({ ledger }: Records, media: SavedMedia): Promise<SavedMedia> {
-  await ledger.note({ media: { put: [media] }, journal: { remove: [media.id] } });
+  await ledger.recordChange({ media: { put: [media] }, journal: { remove: [media.id] } });
   return media;
 }
 
@@ -54,11 +54,9 @@ export async function finishAddition(
     file,
   );
   const step: Renaming = { action: 'rename', name: short.displayName, retry: true };
-  await ledger.note({
+  await ledger.recordChange({
     media: { put: [whole] },
     journal: { put: [{ id, step }] },
-    // Another folder may still list the short file, and autosave must not bring it back.
-    deletes: { put: [{ id: short.originHash }] },
   });
   return renameFile(records, whole, step);
 }

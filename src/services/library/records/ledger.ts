@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createDatabase, type Change, type Identified } from '@/database';
-import { savedMediaSchema, type SavedMedia } from '@/models/savedMedia';
+import { mayBeStatus, originNameOf, savedMediaSchema, type SavedMedia } from '@/models/savedMedia';
 import type { Ports } from '@/ports';
 import type { Catalog } from '../catalog';
 import { journalEntrySchema, type JournalEntry } from './journal';
@@ -9,14 +9,18 @@ export const MEDIA_COLLECTION = { name: 'media', schema: savedMediaSchema, perPa
 // At least 65 records, since the last page may hold only one.
 const RECENT_PAGES = 2;
 
-/** A status that autosave leaves alone. The id is its `originHash`. */
-const deleteSchema = v.object({ id: v.string(), name: v.optional(v.string()) });
-type Delete = v.InferOutput<typeof deleteSchema>;
+/** Makes autosave skip the status called `name`. `id` is the deleted record's `originHash`. */
+const deleteMarkerSchema = v.object({ id: v.string(), name: v.string() });
+type DeleteMarker = v.InferOutput<typeof deleteMarkerSchema>;
 
-export interface LedgerChange {
+function createDeleteMarker(media: SavedMedia): DeleteMarker {
+  return { id: media.originHash, name: originNameOf(media) };
+}
+
+interface LedgerChange {
   media?: Change<SavedMedia>;
   journal?: Change<JournalEntry>;
-  deletes?: Change<Delete>;
+  deletes?: Change<DeleteMarker>;
 }
 
 export type Ledger = ReturnType<typeof createLedger>;
@@ -38,7 +42,9 @@ export function createLedger(
   publish: () => void,
 ) {
   const journal = new Map<string, JournalEntry>();
-  const deletes = new Map<string, Delete>();
+  const deletes = new Map<string, DeleteMarker>();
+  /** An index of `deletes`, rebuilt on first use after a change. */
+  let deletedNames: Set<string> | undefined;
   const unstored: LedgerChange[] = [];
   let unpublished = false;
 
@@ -56,7 +62,7 @@ export function createLedger(
     }),
     deletes: database.collection({
       name: 'deletes',
-      schema: deleteSchema,
+      schema: deleteMarkerSchema,
       perPage: 256,
       onRead: (put) => apply({ deletes: { put } }),
     }),
@@ -66,6 +72,7 @@ export function createLedger(
     applyTo(catalog, change.media);
     applyTo(journal, change.journal);
     applyTo(deletes, change.deletes);
+    if (change.deletes) deletedNames = undefined;
     unpublished ||= Boolean(change.media?.put?.length || change.media?.remove?.length);
   }
 
@@ -89,9 +96,20 @@ export function createLedger(
     }
   }
 
+  /**
+   * Records a change that has already happened in the gallery, so it applies at once and never
+   * rejects. A failed write is retried before the next one, or redone by reconcile after a restart.
+   */
+  async function recordChange(change: LedgerChange): Promise<void> {
+    apply(change);
+    unstored.push(change);
+    await flush().catch(() => undefined);
+    publishChanges();
+  }
+
   return {
     journal: journal as ReadonlyMap<string, JournalEntry>,
-    deletes: deletes as ReadonlyMap<string, Delete>,
+    recordChange,
 
     async readRecent(): Promise<void> {
       await stored.media.read(RECENT_PAGES);
@@ -113,15 +131,21 @@ export function createLedger(
       publishChanges();
     },
 
-    /**
-     * For what has already happened in the gallery: it takes effect at once. If it cannot be
-     * stored it waits for the next write, and after a restart reconciling finds it out again.
-     */
-    async note(change: LedgerChange): Promise<void> {
-      apply(change);
-      unstored.push(change);
-      await flush().catch(() => undefined);
-      publishChanges();
+    /** Removes the records of deleted files, and writes a delete marker for each status. */
+    removeRecords: (records: readonly SavedMedia[]) =>
+      recordChange({
+        media: { remove: records.map(({ id }) => id) },
+        deletes: { put: records.filter(mayBeStatus).map(createDeleteMarker) },
+      }),
+
+    isDeletedName(statusName: string): boolean {
+      deletedNames ??= new Set(Array.from(deletes.values(), ({ name }) => name));
+      return deletedNames.has(statusName);
+    },
+
+    pruneDeletes(listedNames: ReadonlySet<string>): Promise<void> {
+      const unlisted = [...deletes.values()].filter(({ name }) => !listedNames.has(name));
+      return recordChange({ deletes: { remove: unlisted.map(({ id }) => id) } });
     },
   };
 }

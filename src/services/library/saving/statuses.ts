@@ -1,107 +1,131 @@
 import { SPARE_BYTES } from '@/constants/limits';
 import type { SaveFailure, SaveOutcome } from '@/models/library';
-import { originHashOf } from '@/models/savedMedia';
+import { isPresent, originHashOf } from '@/models/savedMedia';
 import type { StatusItem } from '@/models/status';
 import { errorCodeOf, type PrivatePath } from '@/ports';
 import { createBreather } from '@/utils/slices';
 import type { LibraryContext } from '../context';
 import type { SaveOptions } from '../types';
 import { addToLibrary, savedCopies } from './addition';
-import { grownSinceDeleted } from './deletes';
 import { failureOf, SaveError } from './failure';
-import { createShortCopies } from './shortCopy';
+import { createPrefixMatcher } from './prefixMatcher';
 import { withStagingPath } from './staging';
 
-interface Batch {
-  mode: SaveOptions['mode'];
-  /** Read before the first copy, and counted down from there. */
+interface Batch extends SaveOptions {
+  /** Read before the first copy, then decremented by each save. */
   freeBytes?: number;
-  stoppedBy?: SaveFailure;
+  fatalFailure?: SaveFailure;
 }
 
-const STOPS_A_BATCH: SaveFailure[] = ['no-space', 'records-unwritable'];
+/** After one of these, the rest of the batch fails without being attempted. */
+const FATAL_FAILURES: SaveFailure[] = ['no-space', 'records-unwritable'];
 
-function asExpired(error: unknown): never {
+function rethrowSourceError(error: unknown): never {
   const code = errorCodeOf(error);
   throw code === 'not-found' || code === 'grant-lost' ? new SaveError('expired') : error;
 }
 
 export function createStatusSaver(context: LibraryContext) {
-  const { ports, catalog, ledger, reconciler, inTurn } = context;
-  const shortCopies = createShortCopies(context);
+  const { ports, catalog, ledger, reconciler, enqueue } = context;
+  const prefixMatcher = createPrefixMatcher(context);
 
-  function isWanted({ originHash, name, size }: StatusItem, { mode }: Batch): boolean {
-    if (mode === 'asked') return true;
-    // A hidden record counts too: its file was deleted in the Gallery.
-    if (catalog.withHash(originHash).length > 0 || ledger.deletes.has(originHash)) return false;
-    return mode === 'automatic' || shortCopies.mayExist(name, size);
+  /** Returns 0 for a status that has expired. */
+  const readSourceSize = ({ uri }: StatusItem) =>
+    ports.statusFolders.size(uri).catch(rethrowSourceError);
+
+  /** Matches by name, because the hash changes while WhatsApp is writing the file. */
+  function isDeleted({ name, originHash }: StatusItem): boolean {
+    const records = [...catalog.withHash(originHash), ...catalog.copiesOfStatus(name)];
+    const isDeletedInGallery = records.some((media) => !isPresent(media));
+    return isDeletedInGallery || ledger.isDeletedName(name);
   }
 
-  async function asItIsNow(listed: StatusItem): Promise<StatusItem> {
-    const size = await ports.statusFolders.size(listed.uri).catch(asExpired);
-    if (size === 0) throw new SaveError('expired');
-    if (size === listed.size) return listed;
-    return { ...listed, size, originHash: originHashOf(listed.name, size) };
+  const canAddFile = (item: StatusItem, { mode }: Batch) =>
+    mode === 'asked' || (mode === 'automatic' && !isDeleted(item));
+
+  function isEligible(item: StatusItem, batch: Batch): boolean {
+    if (batch.mode === 'asked') return true;
+    if (catalog.isSaved(item.originHash) || prefixMatcher.isKnownPrefix(item)) return false;
+    const mayHaveShortCopy = prefixMatcher
+      .getCandidates(item)
+      .some((media) => media.sizeBytes < item.size);
+    return mayHaveShortCopy || canAddFile(item, batch);
   }
 
-  async function copyWhole({ uri, size }: StatusItem, path: PrivatePath): Promise<void> {
-    await ports.files.copyIn(uri, path).catch(asExpired);
-    const copied = await ports.files.size(path);
-    const after = await ports.statusFolders.size(uri).catch(asExpired);
-    // A status that expired just after a full copy is still worth keeping.
-    if (copied === size && (after === size || after === 0)) return;
-    throw new SaveError(after === 0 ? 'expired' : 'still-writing');
+  async function copyToStaging(item: StatusItem, stagedPath: PrivatePath): Promise<void> {
+    await ports.files.copyIn(item.uri, stagedPath).catch(rethrowSourceError);
+    const stagedSize = await ports.files.size(stagedPath);
+    const sourceSize = await readSourceSize(item);
+    // A complete copy is kept even if the source expired straight after it.
+    if (stagedSize === item.size && (sourceSize === item.size || sourceSize === 0)) return;
+    throw new SaveError(sourceSize === 0 ? 'expired' : 'still-writing');
   }
 
-  /** Null for a status that is passed over. */
-  async function saveOne(listed: StatusItem, batch: Batch): Promise<SaveOutcome | null> {
-    if (!batch.stoppedBy) await reconciler.attemptIfInDoubt();
-    if (!isWanted(listed, batch)) return null;
-    if (batch.stoppedBy && !catalog.isSaved(listed.originHash)) {
-      throw new SaveError(batch.stoppedBy);
-    }
-
-    const item = await asItIsNow(listed);
+  async function copyToGallery(item: StatusItem, batch: Batch): Promise<SaveOutcome | null> {
     const { name, size, originHash } = item;
-    if (!isWanted(item, batch)) return null;
-    const [saved] = await savedCopies(context, originHash);
-    if (saved) return { result: 'duplicate', media: saved };
-
     const freeBytes = (batch.freeBytes ??= await ports.files.freeBytes());
-    if (freeBytes < size + SPARE_BYTES) throw new SaveError('no-space');
+    // The staged copy is temporary, so it may use the spare bytes.
+    if (freeBytes < size + Math.max(size, SPARE_BYTES)) throw new SaveError('no-space');
 
     return withStagingPath(ports, catalog.freeName(name), async (path) => {
-      await copyWhole(item, path);
-      const replaces = await shortCopies.find(name, size, path);
-      if (!replaces && batch.mode === 'repair') return null;
-      const origin = {
+      await copyToStaging(item, path);
+      const match = await prefixMatcher.findMatch(item, path);
+      if (match && match.sizeBytes >= size) return { result: 'duplicate', media: match };
+      if (!match && !canAddFile(item, batch)) return null;
+      const media = await addToLibrary(context, {
+        path,
+        replaces: match,
         source: 'messaging',
         sizeBytes: size,
         originName: name,
         originHash,
-      } as const;
-      const media = await addToLibrary(context, { path, replaces, ...origin });
+      });
       batch.freeBytes = freeBytes - size;
       return { result: 'saved', media };
     });
   }
 
-  return async (items: readonly StatusItem[], { mode, onProgress }: SaveOptions) => {
-    const batch: Batch = { mode };
-    const put = mode === 'asked' ? [] : grownSinceDeleted(context, items);
-    if (put.length > 0) await inTurn(() => ledger.note({ deletes: { put } }));
+  /** Returns null if the batch skips `scannedItem`. */
+  async function saveStatus(scannedItem: StatusItem, batch: Batch): Promise<SaveOutcome | null> {
+    if (batch.isCancelled?.(scannedItem)) return null;
+    if (!batch.fatalFailure) await reconciler.attemptIfInDoubt();
+    if (!isEligible(scannedItem, batch)) return null;
+    if (batch.fatalFailure && !catalog.isSaved(scannedItem.originHash)) {
+      throw new SaveError(batch.fatalFailure);
+    }
 
-    const wanted = items.filter((item) => isWanted(item, batch));
+    let item = scannedItem;
+    const size = await readSourceSize(item);
+    if (size > 0 && size !== item.size) {
+      // The scan's check of the file's age no longer holds.
+      if (batch.mode !== 'asked') throw new SaveError('still-writing');
+      item = { ...item, size, originHash: originHashOf(item.name, size) };
+    }
+
+    if (prefixMatcher.getCandidates(item).length > 0) {
+      // A candidate may have been deleted in the Gallery since the last reconcile.
+      await reconciler.run();
+      if (!isEligible(item, batch)) return null;
+    }
+    const [savedCopy] = await savedCopies(context, item.originHash);
+    if (savedCopy) return { result: 'duplicate', media: savedCopy };
+    if (size === 0) throw new SaveError('expired');
+    return copyToGallery(item, batch);
+  }
+
+  return async function saveStatuses(items: readonly StatusItem[], options: SaveOptions) {
+    const batch: Batch = { ...options };
+    const eligibleItems = items.filter((item) => isEligible(item, batch));
     const outcomes: SaveOutcome[] = [];
-    const breathe = createBreather(ports.shell);
-    for (const [index, item] of wanted.entries()) {
-      const outcome = await inTurn(() => saveOne(item, batch)).catch(failureOf);
+    const yieldIfDue = createBreather(ports.shell);
+    for (const [index, item] of eligibleItems.entries()) {
+      const outcome = await enqueue(() => saveStatus(item, batch)).catch(failureOf);
       if (outcome) outcomes.push(outcome);
-      if (outcome?.result === 'failed' && STOPS_A_BATCH.includes(outcome.reason)) {
-        batch.stoppedBy = outcome.reason;
+      if (outcome?.result === 'failed' && FATAL_FAILURES.includes(outcome.reason)) {
+        batch.fatalFailure = outcome.reason;
       }
-      onProgress?.(index + 1, wanted.length);
-      await breathe();
+      options.onProgress?.(index + 1, eligibleItems.length);
+      await yieldIfDue();
     }
     return outcomes;
   };
