@@ -1,6 +1,7 @@
 import { createDatabase } from '@/database';
-import { MINUTE_MS } from '@/constants/limits';
+import { HOUR_MS, MINUTE_MS } from '@/constants/limits';
 import { MAX_NAME_BYTES } from '@/models/fileName';
+import type { MediaKind } from '@/models/media';
 import { originHashOf, type SavedMedia } from '@/models/savedMedia';
 import type { StatusItem } from '@/models/status';
 import type { Ports } from '@/ports';
@@ -78,4 +79,14 @@ export function seededStatuses(phone: MemoryPhone, count: number, seed = 2): Sta
   return Array.from({ length: count }, () =>
     phone.addStatus(`${hexName(random)}.jpg`, 20_000 + random(400_000)),
   );
+}
+
+/** Describes the files of a Statuses folder, newest first. A quarter of them are videos. */
+export function generateStatusFiles(count: number, seed: number) {
+  const random = createRandom(seed);
+  return Array.from({ length: count }, (_, index) => {
+    const kind: MediaKind = index % 4 === 3 ? 'video' : 'image';
+    const name = hexName(random) + (kind === 'video' ? '.mp4' : '.jpg');
+    return { name, kind, ageMs: HOUR_MS + index * MINUTE_MS };
+  });
 }
