@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { LINK_PROBLEMS } from './link';
+import { LINK_PROBLEMS, type RemoteFile } from './link';
 import { sourceSchema } from './media';
 
 /** Why a download failed. Each has its own message. */
@@ -69,6 +69,14 @@ export const hasEnded = (job: DownloadJob): job is EndedJob => !isActive(job);
 export const isClosed = ({ state }: DownloadJob) => state === 'done' || state === 'cancelled';
 
 export const isSaving = (job: DownloadJob) => job.state === 'running' && job.fetched;
+
+/** True if `file` has the size and validator of the version that `job` has been downloading. */
+export const isSameVersion = (job: DownloadJob, file: RemoteFile) =>
+  file.size === job.totalBytes && file.validator === job.validator;
+
+/** Hosts serve a placeholder image for a video that has expired or been removed. */
+export const isPlaceholderImage = (job: DownloadJob, receivedMime: string) =>
+  job.mime.startsWith('video/') && receivedMime.startsWith('image/');
 
 /** The job's state, with the reason for any wait. `paused` is always the user's own pause. */
 export function phaseOf(job: DownloadJob, hold: QueueHold | null): JobPhase {

@@ -46,8 +46,7 @@ export function newJob(id: string, { url, source, file }: DownloadOffer, now: nu
     id,
     url,
     source,
-    fileName: file.fileName,
-    ...factsOf(file),
+    ...getFileFields(file),
     doneBytes: 0,
     state: 'queued',
     error: null,
@@ -99,7 +98,7 @@ function nextInRun(job: DownloadJob, event: RunEvent, now: number): DownloadJob 
       const { file } = event;
       // A size that only HEAD gives is all that can show the body to have been cut.
       const checkedSize = file.validator === job.validator ? job.totalBytes : null;
-      return { ...job, ...factsOf(file), totalBytes: file.size ?? checkedSize, doneBytes: 0 };
+      return { ...job, ...getFileFields(file), totalBytes: file.size ?? checkedSize, doneBytes: 0 };
     }
     case 'progress':
       return { ...job, doneBytes: event.doneBytes, totalBytes: event.totalBytes };
@@ -164,12 +163,12 @@ function retried(job: DownloadJob): DownloadJob {
 /** While bytes are held, the job goes on describing them, for the run to compare. */
 function relinked(job: DownloadJob, { url, source, file }: DownloadOffer): DownloadJob {
   if (job.doneBytes > 0) return { ...job, url };
-  return { ...job, url, source, fileName: file.fileName, ...factsOf(file) };
+  return { ...job, url, source, ...getFileFields(file) };
 }
 
-/** Without a size nothing shows that held bytes still belong, so a pause would lose them. */
-function factsOf({ mime, size, resumable, validator }: RemoteFile) {
-  return { mime, totalBytes: size, resumable: resumable && size !== null, validator };
+/** Without a size, partial bytes cannot be verified on resume, so the job is not resumable. */
+function getFileFields({ fileName, mime, size, resumable, validator }: RemoteFile) {
+  return { fileName, mime, totalBytes: size, resumable: resumable && size !== null, validator };
 }
 
 function moved(job: DownloadJob, state: DownloadJob['state']): DownloadJob {

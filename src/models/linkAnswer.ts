@@ -3,8 +3,8 @@ import { MAX_DOWNLOAD_BYTES, SECOND_MS } from '@/constants/limits';
 import type { HttpAnswer } from '@/ports';
 import { isAscii } from './fileName';
 import { invalidLink, type LinkProblem, type Probe } from './link';
-import { nameOfLink } from './linkName';
-import { essenceOf, mediaTypeOfMime } from './mediaType';
+import { deriveFileName, findMediaExtensions } from './linkName';
+import { essenceOf, mediaTypeOfMime, mediaTypeOfName, type MediaType } from './mediaType';
 
 const PAGE_TYPES = ['text/html', 'application/xhtml+xml'];
 
@@ -24,8 +24,13 @@ export function problemOfStatus(status: number): LinkProblem {
   return STATUS_PROBLEMS.get(status) ?? (status >= 500 ? 'server-error' : 'refused');
 }
 
-/** What the headers at the end of a link's redirects say about the file. */
-export function readAnswer(finalUrl: string, answer: HttpAnswer, now: number): Probe {
+/** Describes the file from the response at the end of a link's redirects. */
+export function readAnswer(
+  urls: { originalUrl: string; finalUrl: string },
+  answer: HttpAnswer,
+  now: number,
+): Probe {
+  const { finalUrl } = urls;
   const { status, headers } = answer;
   if (![200, 203, 206].includes(status)) {
     return {
@@ -37,16 +42,16 @@ export function readAnswer(finalUrl: string, answer: HttpAnswer, now: number): P
 
   const mime = essenceOf(headers['content-type'] ?? '');
   if (PAGE_TYPES.includes(mime)) return invalidLink('web-page');
-  const type = mediaTypeOfMime(mime);
+  const type = mediaTypeOfMime(mime) ?? inferMediaType(mime, finalUrl);
   if (!type) return { ...invalidLink('unsupported-type'), mime };
 
-  const size = sizeOf(answer);
+  const size = getFileSize(answer);
   if (size === 0) return invalidLink('empty-file');
   if (size !== null && size > MAX_DOWNLOAD_BYTES) return invalidLink('too-large');
 
   const file = {
     finalUrl,
-    fileName: nameOfLink(finalUrl, headers['content-disposition'], type),
+    fileName: deriveFileName({ ...urls, disposition: headers['content-disposition'] }, type),
     mime: type.mime,
     size,
     // Many servers leave Accept-Ranges off a 206, which is proof enough.
@@ -56,9 +61,24 @@ export function readAnswer(finalUrl: string, answer: HttpAnswer, now: number): P
   return { kind: 'direct', file };
 }
 
-/** The whole file's size, which on a 206 is not the length of the body. */
-export function sizeOf({ status, headers }: HttpAnswer): number | null {
-  if (status === 206) return parseContentRange(headers['content-range'] ?? '')?.size ?? null;
+/**
+ * Object stores return the Content-Type that the uploader set, such as `video/mkv` or `image/*`.
+ * The result is provisional: the file's leading bytes decide the type that is saved.
+ */
+function inferMediaType(mime: string, url: string): MediaType | null {
+  const [, kind, subtype] = /^(image|video)\/(?:x-)?(.*)$/.exec(mime) ?? [];
+  if (!kind) return null;
+  if (subtype && subtype !== '*') return mediaTypeOfName(`file.${subtype}`);
+
+  const urlType = findMediaExtensions(url).pop()?.type;
+  if (urlType?.kind === kind) return urlType;
+  return mediaTypeOfMime(kind === 'image' ? 'image/jpeg' : 'video/mp4');
+}
+
+/** Returns the complete file's size. Some servers send a range with status 200, not 206. */
+export function getFileSize({ status, headers }: HttpAnswer): number | null {
+  const contentRange = parseContentRange(headers['content-range'] ?? '');
+  if (contentRange || status === 206) return contentRange?.size ?? null;
   if (headers['transfer-encoding'] !== undefined) return null;
   // A proxy can repeat the header, and the copies arrive joined by commas.
   const length = /^(\d+)(?:\s*,\s*\1)*$/.exec(headers['content-length']?.trim() ?? '')?.[1];

@@ -5,51 +5,100 @@ import { mediaTypeOfName, type MediaType } from './mediaType';
 const EXTENSION = /\.[a-z\d]{3,4}(?![a-z\d])/gi;
 const SERVER_EXTENSION = /\.(?:php|aspx?|ashx|jsp|cgi|html?|bin|tmp)$/i;
 const UNUSABLE = new RegExp(`${FORBIDDEN_CHARACTER.source}|${CONTROL_CHARACTER.source}`, 'g');
+// Android derives the MIME type from the extension, and may not know an alias such as `.jfif`.
+const COMMON_ALIAS_EXTENSIONS = ['.jpeg', '.tif', '.mpeg'];
 
-/** Each photo or video extension in a link or a name, with its place. */
-export function mediaExtensionsIn(text: string) {
+// Content-Disposition forms that servers send and RFC 6266 does not allow.
+const TYPE_WITHOUT_SEMICOLON = /^(?:attachment|inline) +/i;
+const QUOTED_EXTENDED_VALUE = /(filename\*=)"([^"]*)"/i;
+const SINGLE_QUOTED_VALUE = /^'(.*)'$/;
+const ENCODED_WORD = /=\?utf-8\?([bq])\?([^?]*)\?=\s*/gi;
+
+/** Returns each photo or video extension in `text`, with its start and end index. */
+export function findMediaExtensions(text: string) {
   return [...text.matchAll(EXTENSION)].flatMap(({ 0: extension, index }) => {
     const type = mediaTypeOfName(`a${extension}`);
-    return type ? [{ type, start: index, end: index + extension.length }] : [];
+    return type ? [{ type, extension, start: index, end: index + extension.length }] : [];
   });
 }
 
-/** A safe name for a download, always with an extension of its real type. */
-export function nameOfLink(url: string, disposition: string | undefined, type: MediaType): string {
-  const { hostname, pathname, searchParams } = new URL(url);
-  const segments = pathname.split('/').filter(Boolean).map(unescaped).reverse();
-  // As in `/a.jpg/revision/latest` and `/get.php?file=a.jpg`.
-  const mentioned = [...segments, ...searchParams.values()].find(
-    (part) => mediaExtensionsIn(part).length > 0,
-  );
-
-  const names = [suggestedName(disposition), mentioned, segments[0]];
-  return (
-    names.map((name) => cleanName(name ?? '', type)).find(Boolean) ?? cleanName(hostname, type)
-  );
+interface NameSources {
+  disposition?: string;
+  /** The URL after redirects. */
+  finalUrl: string;
+  /** The URL before redirects, which often has the name when `finalUrl` is a storage key. */
+  originalUrl: string;
 }
 
-function suggestedName(disposition = ''): string {
-  // Some servers leave out the leading `attachment`, and many escape the plain parameter too.
-  return unescaped(parseDisposition(`;${disposition}`).parameters.filename ?? '');
+/** Returns a safe file name for a download, always with an extension of `type`. */
+export function deriveFileName(sources: NameSources, type: MediaType): string {
+  const finalUrl = new URL(sources.finalUrl);
+  const candidates = [
+    parseSuggestedName(sources.disposition),
+    ...findMediaNames(finalUrl),
+    ...findMediaNames(new URL(sources.originalUrl)),
+    getPathSegments(finalUrl).pop() ?? '',
+  ];
+  const fileName = candidates.map((name) => cleanName(name, type)).find(Boolean);
+  return fileName ?? cleanName(finalUrl.hostname, type);
 }
 
-/** Empty when nothing usable is left. */
+function getPathSegments({ pathname }: URL): string[] {
+  return pathname.split('/').filter(Boolean).map(decodeEscapes);
+}
+
+/** Finds `a.jpg` in `/a.jpg`, `/a.jpg/revision/latest` and `/get.php?file=a.jpg`. */
+function findMediaNames(url: URL): string[] {
+  const parameterValues = [...url.searchParams.values()].map(decodeEscapes);
+  return [...getPathSegments(url).reverse(), ...parameterValues].flatMap((part) => {
+    const match = findMediaExtensions(part).pop();
+    return match ? [part.slice(0, match.end)] : [];
+  });
+}
+
+/** Returns an empty string if `disposition` has no name, or one that was not sent as UTF-8. */
+function parseSuggestedName(disposition = ''): string {
+  const repaired = disposition
+    .replace(TYPE_WITHOUT_SEMICOLON, '')
+    .replace(QUOTED_EXTENDED_VALUE, '$1$2');
+  // The leading semicolon makes the disposition type optional.
+  const { filename = '' } = parseDisposition(`;${repaired}`).parameters;
+  const name = filename
+    .replace(SINGLE_QUOTED_VALUE, '$1')
+    .replace(ENCODED_WORD, convertEncodedWord);
+  return name.includes('\ufffd') ? '' : decodeEscapes(name);
+}
+
+/** Converts an RFC 2047 encoded word, as .NET servers send, to percent escapes. */
+function convertEncodedWord(_word: string, encoding: string, payload: string): string {
+  if (encoding.toLowerCase() === 'q') return payload.replace(/_/g, ' ').replace(/=/g, '%');
+  try {
+    const bytes = [...atob(payload)].map((character) => character.charCodeAt(0));
+    return bytes.map((byte) => `%${byte.toString(16).padStart(2, '0')}`).join('');
+  } catch {
+    return '';
+  }
+}
+
+/** Returns an empty string if no usable character is left. */
 function cleanName(source: string, type: MediaType): string {
   const name = source.replace(/^[^]*[/\\]/, '').normalize('NFC');
   // What follows the extension is an instruction to the server, as in `x.jpg:large`.
-  const written = mediaExtensionsIn(name).pop();
-  const stem = (written ? name.slice(0, written.start) : name.replace(SERVER_EXTENSION, ''))
+  const match = findMediaExtensions(name).pop();
+  const stem = (match ? name.slice(0, match.start) : name.replace(SERVER_EXTENSION, ''))
     .replace(UNUSABLE, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[ .]+|[ .]{1,16}$/g, '');
-  const extension =
-    written?.type === type ? name.slice(written.start, written.end) : `.${type.extension}`;
-  return stem && fitName(stem, extension);
+
+  const standardExtension = `.${type.extension}`;
+  const keepsExtension =
+    match?.type === type &&
+    [standardExtension, ...COMMON_ALIAS_EXTENSIONS].includes(match.extension.toLowerCase());
+  return stem && fitName(stem, keepsExtension ? match.extension : standardExtension);
 }
 
-/** Leaves alone a bare `%`, and escapes that are not UTF-8. */
-function unescaped(text: string): string {
+/** Leaves a bare `%`, and escapes that are not UTF-8, unchanged. */
+function decodeEscapes(text: string): string {
   return text.replace(/(?:%[\da-f]{2})+/gi, (escapes) => {
     try {
       return decodeURIComponent(escapes);

@@ -2,7 +2,7 @@ import { find } from 'linkifyjs';
 import { isAscii } from './fileName';
 import { invalidLink } from './link';
 import { addressOf, type LinkAddress } from './linkAddress';
-import { mediaExtensionsIn } from './linkName';
+import { findMediaExtensions } from './linkName';
 import { mediaTypeOfName } from './mediaType';
 
 export const MAX_LINK_LENGTH = 2048;
@@ -13,8 +13,15 @@ const INVISIBLE = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufe
 // Joiners are part of Persian and Indic spelling, so they only go where no such letter leads.
 const STRAY_JOINERS = /(^|[\s -~])[\u200c\u200d]+/g;
 // Guillemets and curly quotes; Arabic, Indic, CJK and full-width punctuation; symbols and emoji.
+// An apostrophe before a letter is part of a word.
 const PROSE_MARK =
-  /[«»،؛؟۔।॥\u2014-\u2027\u2039\u203a\u2190-\u2bff\u3001\u3002\u3008-\u301f！（），．：；？［］\ud83c-\ud83e]/;
+  /(?!’[a-zà-ÿ])[«»،؛؟۔।॥\u2014-\u2027\u2039\u203a\u2190-\u2bff\u3001\u3002\u3008-\u301f！（），．：；？［］\ud83c-\ud83e]/i;
+
+// How HTML and JSON source text escape `&` and `/` in a URL.
+const ESCAPED_AMPERSAND = /(?:&|\\u0026)(?:amp;|#0*38;|#x0*26;)*/gi;
+const ESCAPED_SLASH = /\\\/|\\u002f|&#0*47;|&#x0*2f;/gi;
+// The result of pasting a URL after a typed scheme.
+const REPEATED_SCHEME = /https?:\/\/(?=https?:\/\/)/gi;
 
 const HOSTLESS_SCHEME = /^\s*(?:data:\w+\/|(?:blob|javascript|magnet|mailto|tel):\S)/i;
 const WITH_SCHEME = /(?:https?|\b(?![a-z]{0,20}https?:)[a-z][a-z\d+-]{1,20}):\/\/[^\s<>"]*/gi;
@@ -22,6 +29,9 @@ const BARE_IP = /(?:\b\d{1,3}(?:\.\d{1,3}){3}|\[[\da-f:]{2,39}\])(?::\d+)?\/[^\s
 const HOST_AND_SLASH = /^[a-z]+:\/\/[^/]+\//i;
 const MARKUP_AFTER = /(?:\]\(https?:|\[\/[a-z]+\]).*/i;
 const SECOND_LINK = /(\.[a-z\d]{3,4})[,;]?https?:\/\/.*/i;
+const NEXT_SCHEME = /https?:\/\/.*/i;
+const UP_TO_LAST_PARAMETER = /^.*[?&][\w-]+=/;
+const QUOTED_URL = /["“<](https:\/\/[^"”<>\n]+)["”>]/gi;
 
 /** Finds the link in typed, pasted or shared text, and validates it without any request. */
 export function readLink(text: string): LinkAddress {
@@ -33,25 +43,42 @@ export function readLink(text: string): LinkAddress {
   return invalidLink(text.length > MAX_TEXT_LENGTH ? 'text-too-long' : 'no-link');
 }
 
-/** The link as written, valid or not. Of several, the likeliest to be a media file. */
-export function findLink(typed: string): string | undefined {
-  if (typed.length > MAX_TEXT_LENGTH || HOSTLESS_SCHEME.test(typed)) return undefined;
-  const text = typed
-    .replace(INVISIBLE, '')
-    .replace(STRAY_JOINERS, '$1')
-    .replace(/&amp;/g, '&')
-    .trim();
-  if (isLinkWithSpaces(text)) return text;
+/** Returns the link as written, valid or not. Of several, the most likely to be a media file. */
+export function findLink(input: string): string | undefined {
+  if (input.length > MAX_TEXT_LENGTH || HOSTLESS_SCHEME.test(input)) return undefined;
+  const text = normalizeText(input);
+  const quotedUrls = [...text.matchAll(QUOTED_URL)].map(([, url = '']) => url);
+  const urlWithSpaces = [text, ...quotedUrls].find(isUrlWithSpaces);
+  if (urlWithSpaces) return urlWithSpaces;
 
-  const written = [...text.matchAll(WITH_SCHEME)].map((match) =>
-    withoutProse(match[0], { alone: match[0] === text, opener: text[match.index - 1] }),
+  const linksWithScheme = [...text.matchAll(WITH_SCHEME)].map((match) =>
+    trimProse(match[0], { alone: match[0] === text, opener: text[match.index - 1] }),
   );
-  const links = written.length > 0 ? written : linksWithNoScheme(text);
-  const secure = links.filter((link) => /^https:/i.test(link));
-  return secure.find((link) => endsAsMedia(link.replace(/[?#].*/, ''))) ?? secure[0] ?? links[0];
+  return selectLink(linksWithScheme.length > 0 ? linksWithScheme : findLinksWithoutScheme(text));
 }
 
-function linksWithNoScheme(text: string): string[] {
+function normalizeText(text: string): string {
+  return text
+    .replace(INVISIBLE, '')
+    .replace(STRAY_JOINERS, '$1')
+    .replace(ESCAPED_AMPERSAND, '&')
+    .replace(ESCAPED_SLASH, '/')
+    .replace(REPEATED_SCHEME, '')
+    .trim();
+}
+
+function selectLink(links: string[]): string | undefined {
+  const httpsLinks = links.filter((link) => /^https:/i.test(link));
+  return httpsLinks.find(namesMediaFile) ?? httpsLinks[0] ?? links[0];
+}
+
+/** True for `/a.jpg`, `/a.jpg:large`, `/get?file=a.jpg` and `/a?format=jpg`. */
+function namesMediaFile(link: string): boolean {
+  const pathAndQuery = link.replace(HOST_AND_SLASH, '');
+  return findMediaExtensions(pathAndQuery.replace(/=/g, '.')).length > 0;
+}
+
+function findLinksWithoutScheme(text: string): string[] {
   const named = text.split(/[\s<>"]+/).flatMap((word) => {
     const found = find(word, 'url')[0];
     return found ? [word.slice(found.start)] : [];
@@ -59,44 +86,57 @@ function linksWithNoScheme(text: string): string[] {
   return (
     [...(text.match(BARE_IP) ?? []), ...named]
       // `.mov` is a top-level domain too, but `clip.mov` is far more likely a file's name.
-      .filter((run) => run.includes('/') || !endsAsMedia(run))
-      .map((run) => {
-        const link = /^[a-z]+:\D/i.test(run) ? run : `https://${run}`;
-        return withoutProse(link, { alone: run === text });
+      .filter((token) => token.includes('/') || !endsAsMedia(token))
+      .map((token) => {
+        const link = /^[a-z]+:\D/i.test(token) ? token : `https://${token}`;
+        return trimProse(link, { alone: token === text });
       })
   );
 }
 
-/** An address bar shows `my%20trip.mp4` as `my trip.mp4`, and people copy what they see. */
-function isLinkWithSpaces(text: string): boolean {
-  const head = /^(https:\/\/[^\s/]+\/[^\s?#]*[^\s?#/]) [^\n:]+$/i.exec(text)?.[1];
-  return head !== undefined && mediaExtensionsIn(head).length === 0 && endsAsMedia(text);
+/**
+ * An address bar shows `my%20trip.mp4` as `my trip.mp4`, and people copy what they see. A space
+ * belongs to the URL if the file extension or another query parameter comes after it.
+ */
+function isUrlWithSpaces(text: string): boolean {
+  const [, start, rest = ''] = /^(https:\/\/[^\s/]+\/[^\s#]*[^\s?#/]) (.+)$/i.exec(text) ?? [];
+  if (start === undefined || rest.includes('://')) return false;
+  if (start.includes('?')) return /&[\w-]+=\S*$/.test(rest);
+  return findMediaExtensions(start).length === 0 && endsAsMedia(text.replace(/\?\S+$/, ''));
 }
 
-/** Cuts off what the sentence around a link has left on its end. */
-function withoutProse(run: string, around: { alone: boolean; opener?: string }): string {
-  const link = beforeProseMark(run.replace(MARKUP_AFTER, '').replace(SECOND_LINK, '$1'));
+/** Removes the trailing characters of `token` that belong to the surrounding sentence. */
+function trimProse(token: string, context: { alone: boolean; opener?: string }): string {
+  const link = trimAtProseMark(token.replace(MARKUP_AFTER, '').replace(SECOND_LINK, '$1'));
   const found = find(link, 'url')[0];
   const trimmed = found?.start === 0 ? found.value : link.replace(/[.,;:!?')\]]{1,8}$/, '');
-  const bare = withoutEmphasis(trimmed, around.opener);
+  const bare = trimEmphasis(trimmed, context.opener);
   // With no sentence around it, a closing `.` or `)` can be part of a signature.
-  return around.alone && !endsAsMedia(bare) ? link : bare;
+  return context.alone && !endsAsMedia(bare) ? link : bare;
 }
 
-/** A host or a file's name may hold any of the marks, so only what follows them is in doubt. */
-function beforeProseMark(run: string): string {
-  const nameEnd = mediaExtensionsIn(run)[0]?.end;
-  // Chinese and Thai put no space before the next word.
-  if (nameEnd && !isAscii(run.charAt(nameEnd))) return run.slice(0, nameEnd);
+/** A mark ends the link only after its host, last media extension and last parameter name. */
+function trimAtProseMark(token: string): string {
+  const pathStart = HOST_AND_SLASH.exec(token)?.[0].length ?? 0;
+  const pathAndQuery = token.slice(pathStart);
+  // Chinese and Thai put no space between an extension and the next word.
+  const extensionBeforeWord = findMediaExtensions(pathAndQuery).find(
+    ({ end }) => !isAscii(pathAndQuery.charAt(end)),
+  );
+  const candidate = pathAndQuery.slice(0, extensionBeforeWord?.end);
 
-  const certain = nameEnd ?? HOST_AND_SLASH.exec(run)?.[0].length ?? 0;
-  const mark = run.slice(certain).search(PROSE_MARK);
-  return mark < 0 ? run : run.slice(0, certain + mark);
+  const beforeNextLink = candidate.replace(NEXT_SCHEME, '');
+  const searchStart = Math.max(
+    findMediaExtensions(beforeNextLink).pop()?.end ?? 0,
+    UP_TO_LAST_PARAMETER.exec(beforeNextLink)?.[0].length ?? 0,
+  );
+  const markIndex = candidate.slice(searchStart).search(PROSE_MARK);
+  return token.slice(0, pathStart + (markIndex < 0 ? candidate.length : searchStart + markIndex));
 }
 
-/** Chat apps mark bold, italic, struck and code text with a pair of these. */
-function withoutEmphasis(link: string, opener = ''): string {
-  const closer = /[*_~`]{1,3}$/.exec(link)?.[0];
+/** Chat apps mark bold, italic, struck, code and spoiler text with a pair of these. */
+function trimEmphasis(link: string, opener = ''): string {
+  const closer = /[*_~`|]{1,3}$/.exec(link)?.[0];
   return opener && closer?.includes(opener) ? link.slice(0, -closer.length) : link;
 }
 

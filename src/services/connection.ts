@@ -1,4 +1,4 @@
-import type { Connection, Ports } from '@/ports';
+import type { Ports } from '@/ports';
 import { createConnectionState } from '@/stores/connection';
 
 export type ConnectionService = ReturnType<typeof createConnectionService>;
@@ -9,9 +9,9 @@ export function createConnectionService({ ports }: { ports: Pick<Ports, 'connect
 
   return {
     store,
-    async refresh(): Promise<Connection> {
-      store.setState(await ports.connection.current());
-      return store.getState();
+    /** Never rejects: if the query fails, the store keeps the last known state. */
+    async refresh(): Promise<void> {
+      store.setState(await ports.connection.current().catch(store.getState));
     },
   };
 }

@@ -1,13 +1,13 @@
 import type { ClockPort } from '@/ports';
 
-/** A signal that aborts along with `parent`, or once the time is up. `release` it afterwards. */
-export function createDeadline(clock: ClockPort, ms: number, parent?: AbortSignal) {
+/** Creates a signal that aborts with `parent`, after `timeoutMs`, or on `release`. */
+export function createDeadline(clock: ClockPort, timeoutMs: number, parent?: AbortSignal) {
   const controller = new AbortController();
   const abort = () => controller.abort();
-  // A flag, because the phone's fetch drops an abort's reason.
-  let passed = false;
-  const cancelTimer = clock.after(ms, () => {
-    passed = true;
+  // A flag, because React Native's AbortSignal has no `reason`.
+  let timedOut = false;
+  const cancelTimer = clock.after(timeoutMs, () => {
+    timedOut = true;
     abort();
   });
   if (parent?.aborted) abort();
@@ -15,10 +15,11 @@ export function createDeadline(clock: ClockPort, ms: number, parent?: AbortSigna
 
   return {
     signal: controller.signal,
-    hasPassed: () => passed,
+    hasTimedOut: () => timedOut,
     release() {
       cancelTimer();
       parent?.removeEventListener('abort', abort);
+      abort();
     },
   };
 }

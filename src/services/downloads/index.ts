@@ -1,4 +1,10 @@
-import { hasEnded, isClosed, type DownloadJob } from '@/models/downloadJob';
+import {
+  hasEnded,
+  isActive,
+  isClosed,
+  isSameVersion,
+  type DownloadJob,
+} from '@/models/downloadJob';
 import { newJob } from '@/models/downloadMachine';
 import type { DownloadOffer } from '@/models/link';
 import { newId } from '@/utils/id';
@@ -31,29 +37,45 @@ export function createDownloadService(deps: DownloadDeps): DownloadService {
   async function start(): Promise<void> {
     await jobs.load();
     await recover(context);
-    await connection.refresh().catch(() => undefined);
+    await connection.refresh();
     runner.start();
   }
 
+  /** Skips a failed job whose bytes belong to another version than the one just checked. */
+  function findReusableJob({ url, file }: DownloadOffer): DownloadJob | undefined {
+    const jobsWithUrl = jobs.all().filter((job) => job.url === url);
+    return (
+      jobsWithUrl.find(isActive) ??
+      jobsWithUrl.find((job) => job.doneBytes === 0 || isSameVersion(job, file))
+    );
+  }
+
   function enqueue(offer: DownloadOffer): string {
-    const earlier = jobs.all().find((job) => job.url === offer.url);
-    if (earlier) {
-      jobs.dispatch(earlier.id, hasEnded(earlier) ? { type: 'relink', offer } : { type: 'resume' });
-      return earlier.id;
+    const existingJob = findReusableJob(offer);
+    if (existingJob) {
+      const { id } = existingJob;
+      jobs.dispatch(id, hasEnded(existingJob) ? { type: 'relink', offer } : { type: 'resume' });
+      return id;
     }
     const job = newJob(newId(), offer, ports.clock.now());
     jobs.add(job);
     return job.id;
   }
 
-  async function replaceLink(id: string, offer: DownloadOffer): Promise<ReplaceOutcome> {
+  async function replaceLink(
+    id: string,
+    offer: DownloadOffer,
+    signal?: AbortSignal,
+  ): Promise<ReplaceOutcome> {
     const job = jobs.find(id);
     const part = await parts.of(id);
     if (job && part.size > 0) {
-      const remote = createRemote(deps);
+      const remote = createRemote(deps, signal);
       const file = await remote.locate(offer.url);
-      if (!(await remote.continues(file, job, part))) return 'different-file';
+      if (!(await remote.matchesPartFile(file, job, part))) return 'different-file';
     }
+    // The job can be cancelled or retried while the comparison is in flight.
+    if (jobs.find(id)?.state !== 'failed') return 'not-failed';
     jobs.dispatch(id, { type: 'relink', offer });
     return 'replaced';
   }
@@ -75,7 +97,7 @@ export function createDownloadService(deps: DownloadDeps): DownloadService {
     resume: (id) => jobs.dispatch(id, { type: 'resume' }),
     retry: (id) => jobs.dispatch(id, { type: 'retry' }),
     cancel: (id) => jobs.dispatch(id, { type: 'cancel' }),
-    replaceLink: (id, offer) => replaceLink(id, offer).catch(() => 'unreachable'),
+    replaceLink: (id, offer, signal) => replaceLink(id, offer, signal).catch(() => 'unreachable'),
     removeEndedBefore: (time) => erase(({ endedAt }) => endedAt !== null && endedAt < time),
     clearFinished: () => erase(isClosed),
   };

@@ -1,8 +1,8 @@
 import { parse as parseContentRange } from 'content-range';
 import { KIB, SECOND_MS } from '@/constants/limits';
-import type { DownloadJob } from '@/models/downloadJob';
+import { isSameVersion, type DownloadJob } from '@/models/downloadJob';
 import type { Probe, RemoteFile } from '@/models/link';
-import { problemOfStatus, retryAfterOf, sizeOf, validatorOf } from '@/models/linkAnswer';
+import { problemOfStatus, retryAfterOf, getFileSize, validatorOf } from '@/models/linkAnswer';
 import type { HttpAnswer } from '@/ports';
 import { createDeadline } from '../deadline';
 import type { DownloadDeps } from './context';
@@ -21,12 +21,12 @@ export type Remote = ReturnType<typeof createRemote>;
 
 /** The questions put to a server around a transfer, which itself shows no headers. */
 export function createRemote({ ports, probe }: DownloadDeps, signal?: AbortSignal) {
-  async function inTime<T>(ask: (signal: AbortSignal) => Promise<T>): Promise<T> {
+  async function runWithTimeout<T>(sendRequest: (signal: AbortSignal) => Promise<T>): Promise<T> {
     const deadline = createDeadline(ports.clock, ANSWER_TIMEOUT_MS, signal);
     try {
-      return await ask(deadline.signal);
+      return await sendRequest(deadline.signal);
     } catch (error) {
-      throw deadline.hasPassed() ? new DownloadError('timeout') : error;
+      throw deadline.hasTimedOut() ? new DownloadError('timeout') : error;
     } finally {
       deadline.release();
     }
@@ -36,19 +36,20 @@ export function createRemote({ ports, probe }: DownloadDeps, signal?: AbortSigna
     /** Follows the link afresh, since where it led last time may have expired. */
     locate: async (url: string) => fileOf(await probe(url, { signal, method: 'GET' })),
 
-    /** Whether the bytes that a job holds are the start of this very file. */
-    async continues(file: RemoteFile, job: DownloadJob, part: PartFile): Promise<boolean> {
-      const sameVersion = file.size === job.totalBytes && file.validator === job.validator;
-      if (!sameVersion || part.size === 0 || part.size > (file.size ?? 0)) return false;
+    /** True if `part` holds the first bytes of `file`, judged by its version and last 64 KiB. */
+    async matchesPartFile(file: RemoteFile, job: DownloadJob, part: PartFile): Promise<boolean> {
+      if (!isSameVersion(job, file) || part.size === 0 || part.size > (file.size ?? 0)) {
+        return false;
+      }
 
       const first = Math.max(0, part.size - OVERLAP_BYTES);
       const request = { url: file.finalUrl, headers: {}, first, last: part.size - 1 };
-      const { body, ...answer } = await inTime((signal) =>
+      const { body, ...answer } = await runWithTimeout((signal) =>
         ports.http.range({ ...request, signal }),
       );
-      if (answer.status >= 400 && !RANGE_REFUSALS.includes(answer.status)) {
-        const wait = retryAfterOf(answer, ports.clock.now());
-        throw new DownloadError(problemOfStatus(answer.status), wait);
+      if (file.resumable && answer.status >= 400 && !RANGE_REFUSALS.includes(answer.status)) {
+        const retryAfterMs = retryAfterOf(answer, ports.clock.now());
+        throw new DownloadError(problemOfStatus(answer.status), retryAfterMs);
       }
       if (!isPieceOf(file, answer, first)) return false;
 
@@ -59,7 +60,9 @@ export function createRemote({ ports, probe }: DownloadDeps, signal?: AbortSigna
     /** Repeats a transfer's request, to see the headers that it was answered with. */
     replay({ finalUrl: url }: RemoteFile, offset: number): Promise<HttpAnswer> {
       const headers = { ...(offset > 0 && { Range: `bytes=${offset}-` }) };
-      return inTime((signal) => ports.http.headers({ url, method: 'GET', headers, signal }));
+      return runWithTimeout((signal) =>
+        ports.http.headers({ url, method: 'GET', headers, signal }),
+      );
     },
   };
 }
@@ -68,7 +71,7 @@ export function isPieceOf(file: RemoteFile, answer: HttpAnswer, first: number): 
   return (
     answer.status === 206 &&
     parseContentRange(answer.headers['content-range'] ?? '')?.start === first &&
-    sizeOf(answer) === file.size &&
+    getFileSize(answer) === file.size &&
     validatorOf(answer) === file.validator
   );
 }

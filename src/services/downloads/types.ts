@@ -3,7 +3,7 @@ import type { DownloadOffer } from '@/models/link';
 import type { DownloadsState } from '@/stores/downloads';
 
 /** Anything but `replaced` leaves the job and its bytes as they were. */
-export type ReplaceOutcome = 'replaced' | 'different-file' | 'unreachable';
+export type ReplaceOutcome = 'replaced' | 'different-file' | 'not-failed' | 'unreachable';
 
 /** An action that does not fit the job's state does nothing. */
 export interface DownloadService {
@@ -20,7 +20,7 @@ export interface DownloadService {
   retry(id: string): void;
   cancel(id: string): void;
   /** Continues a failed job from another link, if that serves the bytes held. Never rejects. */
-  replaceLink(id: string, offer: DownloadOffer): Promise<ReplaceOutcome>;
+  replaceLink(id: string, offer: DownloadOffer, signal?: AbortSignal): Promise<ReplaceOutcome>;
 
   // Both also erase job text that was set aside, and reject if the store could not be changed.
   /** Removes the done, cancelled and failed jobs that ended before this time, with their bytes. */

@@ -7,6 +7,10 @@ import { createDeadline } from '../deadline';
 import { createHeadersClient, type HeadersRequest } from './headersClient';
 
 export const CHECK_TIMEOUT_MS = 15 * SECOND_MS;
+/** Some servers never respond to HEAD, so the GET starts in parallel after this delay. */
+const GET_FALLBACK_DELAY_MS = 5 * SECOND_MS;
+/** How servers and firewalls reject a Range header. An empty file also gives 416. */
+const RANGE_REJECTION_STATUSES = [400, 403, 405, 406, 412, 416, 501];
 const MAX_REDIRECTS = 20;
 const REDIRECTS = [301, 302, 303, 307, 308];
 
@@ -30,14 +34,19 @@ export interface ProbeOptions {
 export type ProbeLink = (url: string, options?: ProbeOptions) => Promise<Probe>;
 
 export function createProbe({ ports }: { ports: Pick<Ports, 'http' | 'clock'> }): ProbeLink {
-  async function follow(url: string, request: HeadersRequest, signal: AbortSignal): Promise<Probe> {
-    const ask = createHeadersClient(ports.http, signal);
+  async function followRedirects(
+    url: string,
+    request: HeadersRequest,
+    signal: AbortSignal,
+  ): Promise<Probe> {
+    const fetchHeaders = createHeadersClient(ports.http, signal);
     let address = addressOf(url);
     try {
       for (let redirects = 0; address.kind === 'web'; redirects += 1) {
-        const answer = await ask(address.url, request);
+        const answer = await fetchHeaders(address.url, request);
         if (!REDIRECTS.includes(answer.status)) {
-          return readAnswer(address.url, answer, ports.clock.now());
+          const urls = { originalUrl: url, finalUrl: address.url };
+          return readAnswer(urls, answer, ports.clock.now());
         }
         if (redirects === MAX_REDIRECTS) return invalidLink('too-many-redirects');
 
@@ -55,21 +64,41 @@ export function createProbe({ ports }: { ports: Pick<Ports, 'http' | 'clock'> })
     }
   }
 
-  async function headThenGet(url: string, skipHead: boolean, signal: AbortSignal) {
-    if (!skipHead) {
-      const head = await follow(url, { method: 'HEAD' }, signal);
-      if (head.kind !== 'invalid' || SAME_FOR_GET.includes(head.problem)) return head;
+  async function probeWithGet(url: string, signal: AbortSignal): Promise<Probe> {
+    const ranged = await followRedirects(
+      url,
+      { method: 'GET', headers: { Range: 'bytes=0-0' } },
+      signal,
+    );
+    if (ranged.kind !== 'invalid' || !RANGE_REJECTION_STATUSES.includes(ranged.status ?? 0)) {
+      return ranged;
     }
-    const ranged = await follow(url, { method: 'GET', headers: { Range: 'bytes=0-0' } }, signal);
-    // An empty file has no first byte, and some servers refuse every range.
-    const rangeRefused = ranged.kind === 'invalid' && ranged.status === 416;
-    return rangeRefused ? follow(url, { method: 'GET' }, signal) : ranged;
+    const plain = await followRedirects(url, { method: 'GET' }, signal);
+    if (plain.kind !== 'direct') return plain;
+    return { ...plain, file: { ...plain.file, resumable: false } };
+  }
+
+  function probeWithHeadThenGet(url: string, signal: AbortSignal): Promise<Probe> {
+    return new Promise((resolve) => {
+      let fallback: Promise<void> | undefined;
+      function startFallback(): void {
+        fallback ??= probeWithGet(url, signal).then(resolve);
+      }
+      const cancelTimer = ports.clock.after(GET_FALLBACK_DELAY_MS, startFallback);
+
+      void followRedirects(url, { method: 'HEAD' }, signal).then((head) => {
+        cancelTimer();
+        if (head.kind !== 'invalid' || SAME_FOR_GET.includes(head.problem)) resolve(head);
+        else startFallback();
+      });
+    });
   }
 
   return async (url, { signal, method } = {}) => {
     const deadline = createDeadline(ports.clock, CHECK_TIMEOUT_MS, signal);
-    const probe = await headThenGet(url, method === 'GET', deadline.signal);
+    const runProbe = method === 'GET' ? probeWithGet : probeWithHeadThenGet;
+    const probe = await runProbe(url, deadline.signal);
     deadline.release();
-    return deadline.hasPassed() ? invalidLink('timeout') : probe;
+    return deadline.hasTimedOut() ? invalidLink('timeout') : probe;
   };
 }

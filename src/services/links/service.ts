@@ -46,7 +46,9 @@ export function createLinkService({ ports, connection, history, downloads, probe
     return result;
   }
 
-  function expiredJobFor({ file }: DownloadOffer) {
+  function findExpiredJob({ file }: DownloadOffer) {
+    // A name alone, such as `video.mp4`, does not identify a file.
+    if (file.size === null) return undefined;
     return Object.values(downloads.store.getState().jobs).find(
       (job) =>
         job.fileName === file.fileName &&
@@ -90,7 +92,7 @@ export function createLinkService({ ports, connection, history, downloads, probe
       if (!result?.available || !connection.store.getState().online) return;
 
       edit('');
-      const expired = expiredJobFor(result.offer);
+      const expired = findExpiredJob(result.offer);
       if (expired && (await downloads.replaceLink(expired.id, result.offer)) === 'replaced') return;
       downloads.enqueue(result.offer);
     },

@@ -17,7 +17,7 @@ it('takes a download through a pause, an offline spell and a cut', async () => {
   const { downloads } = createServiceContainer({ ...ports, clock });
   await downloads.start();
 
-  const { url, ...served } = server.serve('/clip.mp4', { body, holdAt: 100 * KIB });
+  const { url, ...served } = server.serve('/my%20trip%20[1].mp4', { body, holdAt: 100 * KIB });
   const facts = { mime: 'video/mp4', size: body.length, resumable: true, validator: null };
   const file = { finalUrl: url, fileName: 'my trip [1].mp4', ...facts };
   const id = downloads.enqueue({ url, source: 'web', file });

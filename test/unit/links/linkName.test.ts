@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { checkRename } from '@/models/fileName';
-import { nameOfLink } from '@/models/linkName';
+import { deriveFileName } from '@/models/linkName';
 import { mediaTypeOfMime } from '@/models/mediaType';
 
-const nameOf = (path, disposition, mime = 'image/jpeg') =>
-  nameOfLink(`https://cdn.example.com${path}`, disposition, mediaTypeOfMime(mime));
+function getFileName(path, disposition, mime = 'image/jpeg') {
+  const url = `https://cdn.example.com${path}`;
+  return deriveFileName({ finalUrl: url, originalUrl: url, disposition }, mediaTypeOfMime(mime));
+}
 
 test.each([
   ["attachment;filename*=utf-8''%E6%B5%B7%2Ejpg;filename=sea.jpg", '海.jpg'],
@@ -28,8 +30,17 @@ test.each([
   ['attachment; filename=".."', 'path.jpg'],
   ['attachment; filename=""', 'path.jpg'],
   ['attachment', 'path.jpg'],
+  ['attachment filename="a.jpg"', 'a.jpg'],
+  ["attachment; filename='a b.jpg'", 'a b.jpg'],
+  [`attachment; filename*="UTF-8''%E6%B5%B7.jpg"`, '海.jpg'],
+  ['attachment; filename="=?UTF-8?B?5rW3LmpwZw==?="', '海.jpg'],
+  ['attachment; filename="=?utf-8?B?5rU=?= =?utf-8?B?ty5qcGc=?="', '海.jpg'],
+  ['attachment; filename="=?utf-8?Q?caf=C3=A9_noir.jpg?="', 'café noir.jpg'],
+  ['attachment; filename="=?utf-8?B?!?="', 'path.jpg'],
+  ['attachment; filename="\ufffd\ufffd.jpg"', 'path.jpg'],
+  ['attachment; filename="a.jpg", attachment; filename="a.jpg"', 'a.jpg'],
 ])('the header %s names the file %s', (disposition, name) => {
-  expect(nameOf('/path.jpg', disposition)).toBe(name);
+  expect(getFileName('/path.jpg', disposition)).toBe(name);
 });
 
 test.each([
@@ -45,11 +56,16 @@ test.each([
   ['/Map.png/revision/latest', 'image/png', 'Map.png'],
   ['/get.php?file=clips%2Ftrip.mp4', 'video/mp4', 'trip.mp4'],
   ['/a.jpg?fallback=b.jpg', 'image/jpeg', 'a.jpg'],
+  ['/v0/o/images%2Fa.jpg?alt=media', 'image/jpeg', 'a.jpg'],
+  ['/image?url=%2Fimg%2Fa.png%3Fv%3D1%2F2&w=640', 'image/png', 'a.png'],
+  ['/image?url=https%3A%2F%2Fexample.com%2Fb%2520c.png', 'image/png', 'b c.png'],
+  ['/a.jfif', 'image/jpeg', 'a.jpg'],
+  ['/a.apng', 'image/png', 'a.png'],
   ['/image.php?id=4', 'image/png', 'image.png'],
   ['/photos/42/', 'image/jpeg', '42.jpg'],
   ['/', 'image/jpeg', 'cdn.example.com.jpg'],
 ])('%s served as %s is named %s', (path, mime, name) => {
-  expect(nameOf(path, undefined, mime)).toBe(name);
+  expect(getFileName(path, undefined, mime)).toBe(name);
 });
 
 test.each([
@@ -58,14 +74,14 @@ test.each([
   ['😀', 49],
   ['a', 120],
 ])('150 of %s are shortened to %i whole characters', (character, kept) => {
-  expect(nameOf(`/${character.repeat(150)}.jpg`)).toBe(`${character.repeat(kept)}.jpg`);
+  expect(getFileName(`/${character.repeat(150)}.jpg`)).toBe(`${character.repeat(kept)}.jpg`);
 });
 
 test('whatever a server suggests, the name would pass Rename unchanged', () => {
   const suggestions = fc.oneof(fc.string(), fc.string({ unit: 'binary', size: 'medium' }));
   fc.assert(
     fc.property(suggestions, (suggested) => {
-      const name = nameOf('/', `inline; filename*=utf-8''${encodeURIComponent(suggested)}`);
+      const name = getFileName('/', `inline; filename*=utf-8''${encodeURIComponent(suggested)}`);
       expect(checkRename(name, 'a.jpg')).toEqual({ name, problem: null });
     }),
     { seed: 32, numRuns: 500 },

@@ -61,6 +61,13 @@ describe.each([
     `Made with https://example.org/app\n${A}`,
     `${A},https://example.com/b.jpg`,
     `${A}${A}`,
+    `${A}，还有https://example.com/b.jpg?w=1`,
+    `||${A}||`,
+    `https://${A}`,
+    `url('${A}');`,
+    '{"url":"https:\\/\\/example.com\\/a.jpg"}',
+    'https:\\u002F\\u002Fexample.com\\u002Fa.jpg',
+    'https:&#x2F;&#x2F;example.com&#x2F;a.jpg',
   ])('finds the link in %j', (text) => {
     expect(readLink(text)).toEqual({ kind: 'web', url: A });
   });
@@ -105,8 +112,33 @@ describe.each([
     ['<img src="https://host/a.jpg?w=1&amp;h=2">', 'https://host/a.jpg?w=1&h=2'],
     ['看 https://host/海（1）.jpg。', `https://host/${encodeURI('海（1）')}.jpg`],
     ['https://host/می\u200cروم.jpg', `https://host/${encodeURI('می\u200cروم')}.jpg`],
+    ['https://host/my trip.mp4?dl=1', 'https://host/my%20trip.mp4?dl=1'],
+    ['https://host/a.mp4?title=My Trip&sig=ab', 'https://host/a.mp4?title=My%20Trip&sig=ab'],
+    ['<img src="https://host/my trip.jpg" alt="a">', 'https://host/my%20trip.jpg'],
+    ['https://host/a?id=1 nice one', 'https://host/a?id=1'],
+    ['https://host/a?id=1，还有https://host/b?id=2', 'https://host/a?id=1'],
+    ['Via https://host/app https://host/Gx7?format=jpg', 'https://host/Gx7?format=jpg'],
+    ['Via https://host/app https://host/x.jpg:large', 'https://host/x.jpg:large'],
   ])('reads %j as %s', (text, url) => {
     expect(readLink(text)).toEqual({ kind: 'web', url });
+  });
+
+  test.each(['&amp;amp;', '&#38;', '&#038;', '&#x26;', '\\u0026', '\\u0026amp;'])(
+    'reads %s as an ampersand',
+    (escape) => {
+      expect(readLink(`${A}?w=1${escape}h=2`)).toEqual({ kind: 'web', url: `${A}?w=1&h=2` });
+    },
+  );
+
+  test.each([
+    'https://host/thumb/L’été.jpg/800px-L’été.jpg',
+    'https://host/thumb/海（1）.jpg/800px-海（1）.jpg',
+    'https://host/a.mp4?title=Fun😀&sig=ab',
+    'https://host/get?name=A—B&sig=ab',
+    'https://host/get?name=L’été',
+    'https://host/😀/photo?id=4',
+  ])('keeps the punctuation inside %s', (url) => {
+    expect(readLink(`See ${url}。`)).toEqual({ kind: 'web', url: encodeURI(url) });
   });
 
   test.each([

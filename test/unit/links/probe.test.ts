@@ -59,6 +59,37 @@ describe('a media file', () => {
     expect(server.requests[1].headers.range).toBe('bytes=0-0');
   });
 
+  test('is found by a GET when HEAD has no response for 5 seconds', async () => {
+    const pendingProbe = check(onHead({ silent: true }));
+    await expect.poll(methods, { timeout: 20_000 }).toEqual(['HEAD']);
+    await clock.advance(5000);
+    expect((await pendingProbe).file.size).toBe(5000);
+    await expect.poll(phone.controls.openSockets, { timeout: 20_000 }).toBe(0);
+  });
+
+  test('is found by a HEAD that takes 14 seconds', async () => {
+    async function respondSlowly(_request, response) {
+      await clock.advance(14_000);
+      response.writeHead(200, { 'content-type': 'image/jpeg' }).end();
+    }
+    const result = await check({ silent: true, ...onHead({ handler: respondSlowly }) });
+    expect(result.kind).toBe('direct');
+  });
+
+  test.each([400, 403, 406, 416, 501])('is not resumable when Range gives %i', async (status) => {
+    const { file } = await check({
+      headStatus: 405,
+      when: ({ headers }) => headers.range !== undefined && { status },
+    });
+    expect(file).toMatchObject({ size: 5000, resumable: false });
+  });
+
+  test('has its size read from a Content-Range on a 200', async () => {
+    const headers = { 'content-range': 'bytes 0-0/5000' };
+    const { file } = await check({ headStatus: 405, ranges: 'none', body: 'x', headers });
+    expect(file.size).toBe(5000);
+  });
+
   test('is not downloaded when the server ignores Range', async () => {
     const { file } = await check({ headStatus: 405, ranges: 'none', padTo: GIB });
     expect(file).toMatchObject({ size: GIB, resumable: false });
@@ -71,6 +102,10 @@ describe('a media file', () => {
     [{ padTo: 2 * GIB }, { size: 2 * GIB }],
     [{ type: 'IMAGE/JPEG; charset=binary' }, { mime: 'image/jpeg' }],
     [{ type: 'image/jpg' }, { mime: 'image/jpeg' }],
+    [{ type: 'image/*' }, { mime: 'image/jpeg' }],
+    [{ type: 'video/*' }, { mime: 'video/mp4' }],
+    [{ type: 'video/mkv' }, { mime: 'video/x-matroska' }],
+    [{ type: 'image/x-bmp' }, { mime: 'image/bmp' }],
     [{ ranges: 'none' }, { resumable: false }],
     [{ ranges: 'none', headers: { 'Accept-Ranges': 'none' } }, { resumable: false }],
     [{ ranges: 'unadvertised', headStatus: 405 }, { resumable: true }],
@@ -102,6 +137,7 @@ describe('a refusal', () => {
     [{ type: 'text/html; charset=utf-8' }, { problem: 'web-page' }],
     [{ type: octets }, { problem: 'unsupported-type', mime: octets }],
     [{ type: 'image/svg+xml' }, { problem: 'unsupported-type', mime: 'image/svg+xml' }],
+    [{ type: 'image/svg' }, { problem: 'unsupported-type', mime: 'image/svg' }],
     [{ type: null }, { problem: 'unsupported-type', mime: '' }],
     [{ body: '' }, { problem: 'empty-file' }],
     [{ status: 204 }, { problem: 'empty-file' }],
@@ -172,6 +208,11 @@ describe('redirects', () => {
     const { file } = await probe(`${origin}/start`);
     expect(file).toMatchObject({ finalUrl: `${origin}/sea%20view.jpg`, fileName: 'sea view.jpg' });
     expect(server.requests.map(({ headers }) => headers.cookie)).toEqual(Array(9).fill(undefined));
+  });
+
+  test("keep the link's file name when the target has none", async () => {
+    const redirectTo = server.serve('/blobs/9f8e7d', { body, type: 'image/jpeg' }).url;
+    expect((await check({ redirectTo })).file.fileName).toBe('a.jpg');
   });
 
   test('end after twenty', async () => {

@@ -1,5 +1,6 @@
+import { isPlaceholderImage } from '@/models/downloadJob';
 import type { RemoteFile } from '@/models/link';
-import { sizeOf } from '@/models/linkAnswer';
+import { getFileSize } from '@/models/linkAnswer';
 import { DownloadError } from '../failure';
 import type { PartFile } from '../partFiles';
 import { isPieceOf } from '../remote';
@@ -10,12 +11,13 @@ import type { Run } from './types';
 // A resume, a fresh start, and one more in case the file changed under that.
 const MAX_TRIES = 3;
 
-/** Leaves the server's whole file in the job's folder, and gives its size. */
+/** Downloads the complete file into the job's directory, and returns its size. */
 export async function fetchFile(run: Run): Promise<number> {
   const { id, parts, remote } = run;
   for (let tries = 0; tries < MAX_TRIES; tries += 1) {
     const file = await remote.locate(run.job().url);
-    if (!(await remote.continues(file, run.job(), await parts.of(id)))) {
+    if (isPlaceholderImage(run.job(), file.mime)) throw new DownloadError('link-expired');
+    if (!(await remote.matchesPartFile(file, run.job(), await parts.of(id)))) {
       await parts.discard(id);
       run.report({ type: 'described', file });
     }
@@ -26,7 +28,7 @@ export async function fetchFile(run: Run): Promise<number> {
   throw new DownloadError('keeps-changing');
 }
 
-/** Null when the server's answers do not add up, so that the bytes cannot be trusted. */
+/** Returns null if the server's responses are inconsistent, so the bytes cannot be trusted. */
 async function fetchRest(run: Run, file: RemoteFile, held: PartFile): Promise<number | null> {
   const { totalBytes: expected, resumable } = run.job();
   await run.space.claim(run.id, (expected ?? 0) - held.size);
@@ -39,7 +41,10 @@ async function fetchRest(run: Run, file: RemoteFile, held: PartFile): Promise<nu
     if (end === 'range-refused' || (offset > 0 && part.size <= offset)) return null;
     if (part.size === expected) break;
 
-    await realTypeOf(run, part);
+    if (isPlaceholderImage(run.job(), (await realTypeOf(run, part)).mime)) {
+      await run.parts.discard(run.id);
+      throw new DownloadError('link-expired');
+    }
     if (offset === 0 && end === 'unsized' && part.size < (expected ?? 0)) {
       throw new DownloadError('connection-lost');
     }
@@ -47,7 +52,8 @@ async function fetchRest(run: Run, file: RemoteFile, held: PartFile): Promise<nu
 
     // Some servers cap a range's length, and some give a plain GET another version of a photo.
     const answer = await run.remote.replay(file, offset);
-    if (offset === 0 && answer.status === 200 && (sizeOf(answer) ?? part.size) === part.size) break;
+    if (offset === 0 && answer.status === 200 && (getFileSize(answer) ?? part.size) === part.size)
+      break;
     if (!isPieceOf(file, answer, offset)) return null;
   }
   return part.size;

@@ -29,7 +29,7 @@ export async function runJob(context: DownloadContext, id: string, signal: Abort
     const { failure: error, retryAfterMs } = toDownloadError(thrown);
     await measure(context, id);
     // A socket can fail before the offline event. Learning of it pauses the job instead.
-    if (NETWORK_FAILURES.includes(error)) await connection.refresh().catch(() => undefined);
+    if (NETWORK_FAILURES.includes(error)) await connection.refresh();
     run.report({ type: 'setback', error, retryAfterMs, excused: wasInBackground });
   }
   unsubscribe();
