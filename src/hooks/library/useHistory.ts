@@ -1,9 +1,21 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useApp } from '@/hooks/app';
 import { useDialogs, useToast } from '@/hooks/overlay';
 
-export const useHistoryEntries = () => useStore(useApp().history.store, (state) => state.entries);
+/** Loads the history on mount, because start-up does not read it. */
+export function useHistoryEntries() {
+  const { history } = useApp();
+  const entries = useStore(history.store, (state) => state.entries);
+  const [loaded, setLoaded] = useState(false);
+
+  useEffect(() => {
+    void history.load().then(() => setLoaded(true));
+  }, [history]);
+
+  return { loaded, entries };
+}
 
 export function useClearHistory(): () => Promise<void> {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { Usage } from './Usage';
 export function StorageScreen() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const entries = useHistoryEntries();
+  const { loaded, entries } = useHistoryEntries();
 
   return (
     <Screen>
@@ -29,7 +29,9 @@ export function StorageScreen() {
           </>
         }
         ListHeaderComponentStyle={styles.cards}
-        ListEmptyComponent={<EmptyState drawing="history" text={t('storage.noHistory')} />}
+        ListEmptyComponent={
+          loaded ? <EmptyState drawing="history" text={t('storage.noHistory')} /> : null
+        }
         contentContainerStyle={[styles.column, { paddingBottom: bottom + SPACE.lg }]}
       />
     </Screen>
