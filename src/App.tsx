@@ -15,7 +15,7 @@ import { TroubleScreen } from '@/screens/Trouble';
 import type { ServiceContainer } from '@/services';
 
 function Root() {
-  const { language, crashes } = useApp();
+  const { language, crashes, chrome } = useApp();
   const { phase, retry } = useStartup();
   const wording = useStore(language.store, (state) => state.wording);
   const look = useChosenLook();
@@ -33,6 +33,8 @@ function Root() {
           ) : (
             <ErrorBoundary
               onError={() => crashes.report('render-failed')}
+              // An open sheet may be what threw, and would throw again after Retry.
+              onReset={() => chrome.getState().overlays.forEach(({ settle }) => settle())}
               fallbackRender={({ resetErrorBoundary }) => (
                 <TroubleScreen during="crash" onRetry={resetErrorBoundary} />
               )}

@@ -76,7 +76,7 @@ test('cancelling the picker leads back, to the help for newer layouts', async ({
   await app.open();
   await app.button('Choose folder').click();
   await app.button('Cancel').click();
-  await expect(page.getByRole('alert')).toContainText('No folder was chosen');
+  await expect(page.getByRole('status')).toContainText('No folder was chosen');
 
   await page.getByRole('button', { name: "Can't find the folder?" }).click();
   await expect(page.getByText('Show hidden files')).toBeVisible();

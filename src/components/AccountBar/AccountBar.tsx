@@ -5,6 +5,7 @@ import { EditionSwitch } from '@/components/EditionSwitch';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
+import { useIsLargeText } from '@/hooks/accessibility';
 import { useDialogs } from '@/hooks/overlay';
 import { useSetting } from '@/hooks/settings';
 import { useAccounts } from '@/hooks/statuses';
@@ -17,8 +18,11 @@ export function AccountBar() {
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const accounts = useAccounts(useSetting('edition'));
-  const single = useSetting('allAccounts') ? undefined : accounts.find(({ shown }) => shown);
-  const several = accounts.length > 1;
+  const selectedAccount = useSetting('allAccounts')
+    ? undefined
+    : accounts.find(({ shown }) => shown);
+  const hasMultipleAccounts = accounts.length > 1;
+  const isLargeText = useIsLargeText();
 
   const openMenu = () =>
     dialogs.sheet({
@@ -30,13 +34,17 @@ export function AccountBar() {
 
   return (
     <View style={styles.bar}>
-      <View style={several ? styles.editionsBeside : styles.editionsAlone}>
-        <EditionSwitch short={several} />
+      <View style={[styles.editions, isLargeText && styles.fullWidth]}>
+        <EditionSwitch short={hasMultipleAccounts || isLargeText} />
       </View>
-      {several && (
-        <Tappable accessibilityHint={t('accounts.show')} onPress={openMenu} style={styles.account}>
-          <Label variant="smallStrong" centered numberOfLines={2} style={styles.name}>
-            {single?.name ?? t('accounts.all')}
+      {hasMultipleAccounts && (
+        <Tappable
+          accessibilityHint={t('accounts.show')}
+          onPress={openMenu}
+          style={[styles.account, isLargeText && styles.accountOnOwnLine]}
+        >
+          <Label variant="smallStrong" numberOfLines={2} style={styles.name}>
+            {selectedAccount?.name ?? t('accounts.all')}
           </Label>
           <Icon name="chevron-down" size={16} />
         </Tappable>

@@ -8,9 +8,9 @@ export function AccountMenu({ close, onManage }: { close(): void; onManage(): vo
   const { t } = useTranslation();
   const { showAccount, showAllAccounts } = useFolderActions();
   const accounts = useAccounts(useSetting('edition'));
-  const together = useSetting('allAccounts');
+  const showsAllAccounts = useSetting('allAccounts');
 
-  const closing = (action: () => unknown) => () => {
+  const closeAndRun = (action: () => unknown) => () => {
     close();
     action();
   };
@@ -21,21 +21,26 @@ export function AccountMenu({ close, onManage }: { close(): void; onManage(): vo
         <RadioRow
           icon="people-outline"
           title={t('accounts.all')}
-          checked={together}
-          onPress={closing(showAllAccounts)}
+          checked={showsAllAccounts}
+          onPress={closeAndRun(showAllAccounts)}
         />
         {accounts.map((account) => (
           <RadioRow
             key={account.uri}
             icon={account.access === 'lost' ? 'alert-circle-outline' : 'person-outline'}
+            destructive={account.access === 'lost'}
             title={account.name}
             detail={account.detail}
-            checked={!together && account.shown}
-            onPress={closing(() => showAccount(account))}
+            checked={!showsAllAccounts && account.shown}
+            onPress={closeAndRun(() => showAccount(account))}
           />
         ))}
       </View>
-      <ActionRow icon="options-outline" title={t('accounts.manage')} onPress={closing(onManage)} />
+      <ActionRow
+        icon="options-outline"
+        title={t('accounts.manage')}
+        onPress={closeAndRun(onManage)}
+      />
     </View>
   );
 }

@@ -3,10 +3,10 @@ import { SPACE, TOUCH_TARGET } from '@/constants/theme';
 
 export const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, paddingHorizontal: SPACE.md },
-  editionsAlone: { flex: 1, maxWidth: 400 },
-  editionsBeside: { maxWidth: '100%' },
+  editions: { flexBasis: 176, flexGrow: 1, maxWidth: 400 },
+  fullWidth: { flexBasis: '100%' },
   account: {
-    flexBasis: 80,
+    flexBasis: 104,
     flexGrow: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
@@ -14,5 +14,6 @@ export const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACE.xs,
   },
+  accountOnOwnLine: { justifyContent: 'flex-start' },
   name: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomFade } from '@/components/BottomFade';
 import { useHiddenDock } from '@/hooks/overlay';
 import { BAR_MARGIN, useStyleSheet } from './styles';
 
@@ -23,8 +24,9 @@ export function ActionBar({ children, extras }: ActionBarProps) {
     <View
       role="toolbar"
       aria-label={t('media.actions')}
-      style={[styles.dock, { bottom: bottom + BAR_MARGIN }]}
+      style={[styles.dock, { paddingBottom: bottom + BAR_MARGIN }]}
     >
+      <BottomFade />
       {extras ? <View style={styles.extras}>{extras}</View> : null}
       <View style={styles.main}>{children}</View>
     </View>

@@ -11,8 +11,9 @@ interface BarActionProps {
   onPress(): void;
   tone?: keyof typeof INK;
   disabled?: boolean;
-  /** Makes it an on and off control. */
+  /** Makes it a toggle button. */
   pressed?: boolean;
+  accessibilityHint?: string;
 }
 
 export function BarAction({
@@ -22,11 +23,13 @@ export function BarAction({
   tone = 'plain',
   disabled,
   pressed,
+  accessibilityHint,
 }: BarActionProps) {
   const styles = useStyleSheet();
   return (
     <Tappable
       aria-label={label}
+      accessibilityHint={accessibilityHint}
       aria-pressed={pressed}
       accessibilityState={{ selected: pressed }}
       disabled={disabled}

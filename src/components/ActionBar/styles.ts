@@ -8,8 +8,9 @@ export const EXTRAS_HEIGHT = TOUCH_TARGET + SPACE.sm;
 export const useStyleSheet = themedStyles((colors) => ({
   dock: {
     position: 'absolute',
-    start: BAR_MARGIN,
-    end: BAR_MARGIN,
+    bottom: 0,
+    width: '100%',
+    paddingHorizontal: BAR_MARGIN,
     gap: SPACE.sm,
     pointerEvents: 'box-none',
   },

@@ -1,13 +1,18 @@
 import { View } from 'react-native';
 import { useBanner } from '@/hooks/ads';
-import { styles } from './styles';
+import { useStyleSheet } from './styles';
 
+/** A filled slot gives the dock an opaque background, so that no tile can be tapped beside the ad. */
 export function AdBanner() {
+  const styles = useStyleSheet();
   const banner = useBanner();
   if (!banner) return null;
   return (
-    <View testID="ad-slot" style={banner.element ? styles.filled : undefined}>
-      {banner.element}
-    </View>
+    <>
+      {banner.element && <View style={styles.dockBackground} />}
+      <View testID="ad-slot" style={banner.element && styles.filled}>
+        {banner.element}
+      </View>
+    </>
   );
 }

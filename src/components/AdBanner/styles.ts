@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/theme';
 
-export const styles = StyleSheet.create({
-  filled: { alignItems: 'center', marginBottom: SPACE.sm },
-});
+export const useStyleSheet = themedStyles((colors) => ({
+  dockBackground: { ...StyleSheet.absoluteFill, backgroundColor: colors.page },
+  filled: { alignItems: 'center', marginVertical: SPACE.sm },
+}));

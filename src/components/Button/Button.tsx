@@ -24,6 +24,7 @@ export interface ButtonProps {
   busy?: boolean;
   /** A fuller name for screen readers, starting with the label. */
   'aria-label'?: string;
+  accessibilityHint?: string;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { AdBanner } from '@/components/AdBanner';
+import { BottomFade } from '@/components/BottomFade';
 import { useApp } from '@/hooks/app';
 import { useActiveJobCount } from '@/hooks/downloads';
 import type { TabRoutes } from '@/models/routes';
@@ -21,11 +22,11 @@ export function Dock({ state, descriptors, navigation, insets }: BottomTabBarPro
   const styles = useStyleSheet();
   const { chrome } = useApp();
   const activeJobs = useActiveJobCount();
-  const uncovered = useIsFocused();
+  const isFocused = useIsFocused();
   const current = state.routes[state.index];
   if (!current) return null;
 
-  function noteHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  function storeDockHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // Hiding the dock must not make the list above it jump.
     if (layout.height > 0) chrome.setState({ dockHeight: layout.height });
   }
@@ -34,10 +35,11 @@ export function Dock({ state, descriptors, navigation, insets }: BottomTabBarPro
     { display: 'none' | 'flex' } | undefined;
   return (
     <View
-      onLayout={noteHeight}
+      onLayout={storeDockHeight}
       style={[styles.dock, { paddingBottom: insets.bottom + 12 }, visibility]}
     >
-      {uncovered && TABS_WITH_ADS.includes(current.name) && <AdBanner />}
+      <BottomFade />
+      {isFocused && TABS_WITH_ADS.includes(current.name) && <AdBanner />}
       <View role="tablist" aria-label={t('tabs.label')} style={styles.pill}>
         {state.routes.map((route) => (
           <DockTab

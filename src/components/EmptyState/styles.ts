@@ -5,12 +5,13 @@ export const styles = StyleSheet.create({
   empty: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 380,
+    maxWidth: 360,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.md,
-    padding: SPACE.lg,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
   },
   action: { marginTop: SPACE.sm },
 });

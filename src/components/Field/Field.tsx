@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
+import { useAnnouncement } from '@/hooks/accessibility';
 import { useDirection } from '@/hooks/language';
 import { useLook } from '@/hooks/theme';
 import { useStyleSheet } from './styles';
@@ -25,6 +26,7 @@ export function Field({ label, icon, error, erasable, trailing, ...input }: Fiel
   const { colors } = useLook();
   const direction = useDirection();
   const [focused, setFocused] = useState(false);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -36,6 +38,8 @@ export function Field({ label, icon, error, erasable, trailing, ...input }: Fiel
           autoComplete="off"
           placeholderTextColor={colors.inkSoft}
           cursorColor={colors.accentInk}
+          selectionColor={colors.textSelection}
+          selectionHandleColor={colors.accentInk}
           {...input}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
@@ -52,7 +56,7 @@ export function Field({ label, icon, error, erasable, trailing, ...input }: Fiel
         {trailing}
       </View>
       {error ? (
-        <Label role="alert" aria-live="polite" variant="small" tone="bad">
+        <Label role="alert" variant="small" tone="bad">
           {error}
         </Label>
       ) : null}

@@ -19,6 +19,7 @@ export const useStyleSheet = themedStyles((colors) => ({
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.sm,
+    paddingVertical: 0,
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
     color: colors.ink,

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Label } from '@/components/Label';
+import { LEFT_TO_RIGHT } from '@/constants/theme';
 import { useStyleSheet } from './styles';
 
 /** A path that wraps between its folders and reads left to right in every language. */
@@ -9,7 +10,7 @@ export function FolderPath({ path }: { path: string }) {
   const name = parents.pop();
 
   return (
-    <View accessible style={styles.path}>
+    <View accessible style={[styles.path, LEFT_TO_RIGHT]}>
       {parents.map((parent, depth) => (
         <Label key={depth} variant="small" tone="inkSoft" style={styles.folder}>
           {`${parent}/`}

@@ -3,7 +3,6 @@ import { themedStyles } from '@/hooks/theme';
 
 export const useStyleSheet = themedStyles((colors) => ({
   path: {
-    direction: 'ltr',
     alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',

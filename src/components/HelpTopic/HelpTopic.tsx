@@ -3,6 +3,7 @@ import { Card } from '@/components/Card';
 import { FolderPath } from '@/components/FolderPath';
 import { Illustration, type IllustrationName } from '@/components/Illustration';
 import { Label } from '@/components/Label';
+import { useIsLargeText } from '@/hooks/accessibility';
 import { styles } from './styles';
 
 interface HelpTopicProps {
@@ -13,11 +14,12 @@ interface HelpTopicProps {
 }
 
 export function HelpTopic({ drawing, title, text, paths }: HelpTopicProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.topic}>
-      <View style={styles.head}>
+      <View style={!isLargeText && styles.headerRow}>
         <Illustration name={drawing} size={104} />
-        <Label role="heading" variant="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Label role="heading" variant="heading" style={styles.title}>
           {title}
         </Label>
       </View>

@@ -3,6 +3,6 @@ import { SPACE } from '@/constants/theme';
 
 export const styles = StyleSheet.create({
   topic: { gap: SPACE.sm },
-  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  title: { flex: 1 },
+  headerRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  title: { flexShrink: 1 },
 });

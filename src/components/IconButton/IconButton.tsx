@@ -2,11 +2,11 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Tappable, type TappableProps } from '@/components/Tappable';
 import { useStyleSheet } from './styles';
 
-interface IconButtonProps extends Pick<TappableProps, 'disabled' | 'style'> {
+interface IconButtonProps extends Pick<TappableProps, 'accessibilityHint' | 'disabled' | 'style'> {
   icon: IconName;
   label: string;
   onPress(): void;
-  /** Makes it an on and off control. */
+  /** Makes it a switch. */
   checked?: boolean;
   /** For a button over media. */
   color?: string;
@@ -19,15 +19,15 @@ export function IconButton({
   color,
   style,
   onPress,
-  disabled,
+  ...tappableProps
 }: IconButtonProps) {
   const styles = useStyleSheet();
   return (
     <Tappable
+      {...tappableProps}
       role={checked === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={checked}
-      disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, checked && styles.checked, style]}
     >

@@ -3,6 +3,13 @@ import { TEXT_STYLES, type Palette } from '@/constants/theme';
 import { useDirection } from '@/hooks/language';
 import { useLook } from '@/hooks/theme';
 
+// Large type needs less enlargement than body text, as in Android 14's non-linear font scaling.
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_STYLES, number>> = {
+  display: 1.3,
+  title: 1.3,
+  heading: 1.7,
+};
+
 export interface LabelProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
   tone?: keyof Palette;
@@ -14,6 +21,7 @@ export function Label({ variant = 'body', tone = 'ink', centered, style, ...text
   const writingDirection = useDirection();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...text}
       style={[
         TEXT_STYLES[variant],

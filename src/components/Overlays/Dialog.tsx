@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
+import { useAnnouncement } from '@/hooks/accessibility';
 import { useBack } from '@/hooks/app';
 import type { ConfirmRequest } from '@/models/overlay';
 import { Scrim } from './Scrim';
@@ -31,21 +32,17 @@ export function Dialog({
   const { t } = useTranslation();
   const styles = useStyleSheet();
   useBack(true, onDismiss);
+  useAnnouncement(title);
 
   return (
     <View style={styles.cover}>
       <Scrim onPress={children ? undefined : onDismiss} />
       <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
         <SafeAreaView style={styles.centre}>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            aria-live="polite"
-            style={styles.dialog}
-          >
+          <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              style={styles.dialogScroller}
               contentContainerStyle={styles.dialogBody}
             >
               <Label role="heading" variant="heading">

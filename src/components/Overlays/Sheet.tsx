@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/accessibility';
 import { useBack } from '@/hooks/app';
 import { Scrim } from './Scrim';
 import { useStyleSheet } from './styles';
@@ -29,6 +30,7 @@ export function Sheet({ title, onClosed, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const dismiss = () => onClosed();
   useBack(true, dismiss);
+  useAnnouncement(title);
 
   return (
     <View role="dialog" aria-modal aria-label={title} style={styles.cover}>

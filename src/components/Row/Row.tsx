@@ -4,6 +4,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
+import { useIsLargeText } from '@/hooks/accessibility';
 import { useStyleSheet } from './styles';
 
 interface RowText {
@@ -13,15 +14,24 @@ interface RowText {
   destructive?: boolean;
 }
 
-function RowBody({ title, detail, icon, destructive }: RowText) {
+function RowBody({ title, detail, icon, destructive, control }: RowText & { control?: ReactNode }) {
   const styles = useStyleSheet();
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {icon && <IconTile icon={icon} tone={destructive ? 'bad' : 'accentInk'} />}
+      {icon && !isLargeText && (
+        <View style={styles.icon}>
+          <IconTile icon={icon} tone={destructive ? 'bad' : 'accentInk'} />
+        </View>
+      )}
       <View style={styles.text}>
-        <Label variant="bodyStrong" tone={destructive ? 'bad' : 'ink'}>
-          {title}
-        </Label>
+        {/* `control` shares only the title's line, which leaves `detail` the full width. */}
+        <View style={styles.titleLine}>
+          <Label variant="bodyStrong" tone={destructive ? 'bad' : 'ink'} style={styles.title}>
+            {title}
+          </Label>
+          {control}
+        </View>
         {detail ? (
           <Label variant="small" tone="inkSoft">
             {detail}
@@ -32,13 +42,12 @@ function RowBody({ title, detail, icon, destructive }: RowText) {
   );
 }
 
-/** A row that only informs. */
-export function Row({ trailing, ...text }: RowText & { trailing?: ReactNode }) {
+/** A read-only row, which screen readers treat as one element. */
+export function Row(text: RowText) {
   const styles = useStyleSheet();
   return (
-    <View style={styles.row}>
+    <View accessible style={styles.row}>
       <RowBody {...text} />
-      {trailing}
     </View>
   );
 }
@@ -78,10 +87,14 @@ export function SwitchRow({ value, onChange, ...text }: SwitchRowProps) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <RowBody {...text} />
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={[styles.thumb, value && styles.thumbOn]} />
-      </View>
+      <RowBody
+        {...text}
+        control={
+          <View style={[styles.track, value && styles.trackOn]}>
+            <View style={[styles.thumb, value && styles.thumbOn]} />
+          </View>
+        }
+      />
     </Tappable>
   );
 }

@@ -12,7 +12,10 @@ export const useStyleSheet = themedStyles((colors) => ({
     borderRadius: RADIUS.md,
   },
   chosen: { backgroundColor: colors.accentWash },
+  icon: { alignSelf: 'flex-start', paddingVertical: 2 },
   text: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  title: { flex: 1 },
   track: {
     width: 48,
     height: 28,

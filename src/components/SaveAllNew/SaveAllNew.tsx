@@ -6,8 +6,8 @@ import { Tappable } from '@/components/Tappable';
 import { useSaveStatuses, useStatuses, useUnsaved } from '@/hooks/statuses';
 import { useStyleSheet } from './styles';
 
-/** Keeps the unsaved statuses of both tabs. It stands `aside` for a selection's own Save. */
-export function SaveAllNew({ aside }: { aside: boolean }) {
+/** Saves the unsaved statuses of both tabs. Set `hidden` during a selection, which has its own Save. */
+export function SaveAllNew({ hidden }: { hidden: boolean }) {
   const { t } = useTranslation();
   const styles = useStyleSheet();
   const save = useSaveStatuses();
@@ -17,7 +17,7 @@ export function SaveAllNew({ aside }: { aside: boolean }) {
   if (statuses.length === 0) return null;
   if (unsaved.length === 0) {
     return (
-      <View style={styles.place}>
+      <View style={styles.allSaved}>
         <Icon name="checkmark-done" size={18} tone="good" />
         <Label variant="smallStrong" tone="good">
           {t('statuses.allSaved')}
@@ -26,15 +26,15 @@ export function SaveAllNew({ aside }: { aside: boolean }) {
     );
   }
   return (
-    // It keeps its place, so that the grid does not move under a long press.
+    // It stays in the layout while hidden, so that the grid does not shift during a long press.
     <Tappable
       aria-label={t('statuses.saveAllNewCounted', { total: unsaved.length })}
-      aria-hidden={aside}
-      disabled={aside}
+      aria-hidden={hidden}
+      disabled={hidden}
       onPress={() => save(unsaved)}
-      style={styles.place}
+      style={styles.target}
     >
-      <View style={[styles.pill, aside && styles.aside]}>
+      <View style={[styles.pill, hidden && styles.hidden]}>
         <Label variant="smallStrong" tone="onAccent" centered>
           {t('statuses.saveAllNew')}
         </Label>

@@ -2,21 +2,20 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme';
 
 export const useStyleSheet = themedStyles((colors) => ({
-  place: {
-    flexGrow: 1,
+  allSaved: {
     minHeight: TOUCH_TARGET,
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
   },
+  target: { flexGrow: 1, minHeight: TOUCH_TARGET, maxWidth: '100%', paddingVertical: SPACE.xs },
   pill: {
-    flexGrow: 1,
-    flexShrink: 1,
+    minHeight: TOUCH_TARGET - 2 * SPACE.xs,
+    justifyContent: 'center',
     paddingHorizontal: 12,
-    paddingVertical: 10,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.md,
     backgroundColor: colors.accent,
   },
-  aside: { opacity: 0 },
+  hidden: { opacity: 0 },
 }));

@@ -35,12 +35,7 @@ export function TopBar({ title, back, children }: TopBarProps) {
       {back && (
         <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
       )}
-      <Label
-        role="heading"
-        variant={back ? 'title' : 'display'}
-        maxFontSizeMultiplier={1.3}
-        style={styles.title}
-      >
+      <Label role="heading" variant={back ? 'title' : 'display'} style={styles.title}>
         {title}
       </Label>
       <View style={styles.actions}>{children}</View>
@@ -60,6 +55,8 @@ export function Page({ children, clearance }: PageProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
+      // Lets a hardware keyboard scroll a page that has no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       bottomOffset={SPACE.lg}
       contentContainerStyle={styles.scrolled}
@@ -71,13 +68,13 @@ export function Page({ children, clearance }: PageProps) {
   );
 }
 
-/** Keeps a screen's main buttons in reach below its Page. */
+/** Pins a screen's main buttons below its Page. */
 export function Footer({ children }: { children: ReactNode }) {
   const styles = useStyleSheet();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.column, styles.footer, { paddingBottom: bottom + SPACE.md }]}>
-      {children}
+    <View style={[styles.footer, { paddingBottom: bottom }]}>
+      <View style={[styles.column, styles.footerButtons]}>{children}</View>
     </View>
   );
 }

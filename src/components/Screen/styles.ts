@@ -25,5 +25,6 @@ export const useStyleSheet = themedStyles((colors) => ({
     paddingHorizontal: SPACE.md,
   },
   page: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.xs },
-  footer: { gap: SPACE.xs, paddingTop: SPACE.sm },
+  footer: { borderTopWidth: 1, borderTopColor: colors.line },
+  footerButtons: { paddingVertical: 12 },
 }));

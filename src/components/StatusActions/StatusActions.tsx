@@ -23,6 +23,7 @@ function Actions({ run, saved, disabled }: ActionsProps) {
         icon={saved ? 'checkmark-done' : 'download-outline'}
         tone={saved ? 'good' : 'accent'}
         label={t('common.save')}
+        accessibilityHint={saved ? t('statuses.result.alreadySaved') : undefined}
         disabled={disabled}
         onPress={() => run(save)}
       />

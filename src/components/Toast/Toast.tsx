@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { ProgressBar } from '@/components/ProgressBar';
 import { LOOKS } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/accessibility';
 import { useApp } from '@/hooks/app';
 import { useDockClearance, useToast } from '@/hooks/overlay';
 import { useLook } from '@/hooks/theme';
@@ -13,26 +14,27 @@ import type { ToastMessage } from '@/models/overlay';
 import { LookContext } from '@/providers/LookContext';
 import { useStyleSheet } from './styles';
 
-const MARKS = {
+const ICONS = {
   good: { name: 'checkmark-circle', tone: 'good' },
   bad: { name: 'alert-circle', tone: 'bad' },
   plain: { name: 'information-circle', tone: 'accentInk' },
 } as const;
 
-// Clears the tallest bar that a screen can have at its foot.
-const LOWEST = 104;
+// Clears the tallest bar at the bottom of any screen.
+const MIN_BOTTOM_OFFSET = 104;
 
-const readingTimeMs = (text: string) => 3000 + text.length * 60;
+const getDurationMs = (text: string) => 3000 + text.length * 60;
 
 function Message({ text, tone = 'plain', progress }: ToastMessage) {
   const styles = useStyleSheet();
+  const isLargeText = useIsLargeText();
   return (
     <View
       aria-hidden={progress !== undefined}
       style={[styles.toast, progress !== undefined && styles.wide]}
     >
       <View style={styles.line}>
-        {progress === undefined && <Icon {...MARKS[tone]} size={20} />}
+        {progress === undefined && !isLargeText && <Icon {...ICONS[tone]} size={20} />}
         <Label variant="smallStrong" style={styles.text}>
           {text}
         </Label>
@@ -46,19 +48,20 @@ export function Toast() {
   const styles = useStyleSheet();
   const message = useStore(useApp().chrome, (state) => state.toast);
   const { hide } = useToast();
-  const opposite = useLook().scheme === 'dark' ? LOOKS.light : LOOKS.dark;
-  const bottom = Math.max(useDockClearance(), useSafeAreaInsets().bottom + LOWEST);
+  const inverseLook = useLook().scheme === 'dark' ? LOOKS.light : LOOKS.dark;
+  const bottom = Math.max(useDockClearance(), useSafeAreaInsets().bottom + MIN_BOTTOM_OFFSET);
 
   useEffect(() => {
     if (!message || message.progress !== undefined) return;
-    const timer = setTimeout(hide, readingTimeMs(message.text));
+    // Unlike useAnnouncement, this also speaks a new message that repeats the last one's text.
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(hide, getDurationMs(message.text));
     return () => clearTimeout(timer);
   }, [message, hide]);
 
-  // The region stays mounted, since only a change inside one is announced.
   return (
-    <View role="status" aria-live="polite" collapsable={false} style={[styles.region, { bottom }]}>
-      <LookContext value={opposite}>{message && <Message {...message} />}</LookContext>
+    <View role="status" style={[styles.region, { bottom }]}>
+      <LookContext value={inverseLook}>{message && <Message {...message} />}</LookContext>
     </View>
   );
 }

@@ -19,7 +19,7 @@ export function Welcome() {
     <View style={styles.welcome}>
       <View style={styles.brand}>
         <Logo size={56} />
-        <Label role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        <Label role="heading" variant="display">
           {APP_NAME}
         </Label>
       </View>

@@ -3,11 +3,9 @@ import { SPACE } from '@/constants/theme';
 
 export const styles = StyleSheet.create({
   welcome: {
-    flexGrow: 1,
-    justifyContent: 'center',
     gap: 12,
     paddingTop: SPACE.md,
-    paddingHorizontal: 12,
+    paddingBottom: SPACE.sm,
   },
   brand: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   promises: { gap: SPACE.sm },

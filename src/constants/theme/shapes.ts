@@ -16,3 +16,6 @@ export const floatingPill = (colors: Palette): ViewStyle => ({
   backgroundColor: colors.raised,
   boxShadow: `0 6px 20px ${colors.shade}`,
 });
+
+/** For content that is never mirrored. react-native-web rejects `direction` in a StyleSheet. */
+export const LEFT_TO_RIGHT: ViewStyle = { direction: 'ltr' };

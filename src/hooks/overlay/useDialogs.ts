@@ -13,8 +13,8 @@ import { newId } from '@/utils/id';
 export function useDialogs() {
   const { chrome } = useApp();
 
-  function open<Answer>(request: OverlayRequest): Promise<Answer | undefined> {
-    const { overlays } = chrome.getState();
+  function openOverlay<Answer>(request: OverlayRequest): Promise<Answer | undefined> {
+    const { overlays, toast } = chrome.getState();
     const isDoubleTap = overlays.some((overlay) => overlay.request.title === request.title);
     if (isDoubleTap) return Promise.resolve(undefined);
 
@@ -27,14 +27,20 @@ export function useDialogs() {
         }));
         resolve(answer as Answer | undefined);
       };
-      chrome.setState({ overlays: [...overlays, { id, request, settle }] });
+      // An earlier result would cover the overlay. Progress stays, since its work is still running.
+      const isProgressToast = toast?.progress !== undefined;
+      chrome.setState({
+        overlays: [...overlays, { id, request, settle }],
+        toast: isProgressToast ? toast : null,
+      });
     });
   }
 
   return {
-    confirm: (request: ConfirmRequest) => open<true>({ type: 'confirm', ...request }).then(Boolean),
-    choose: <T>(request: ChooseRequest<T>) => open<T>({ type: 'choose', ...request }),
-    prompt: (request: PromptRequest) => open<string>({ type: 'prompt', ...request }),
-    sheet: (request: SheetRequest) => open<void>({ type: 'sheet', ...request }),
+    confirm: (request: ConfirmRequest) =>
+      openOverlay<true>({ type: 'confirm', ...request }).then(Boolean),
+    choose: <T>(request: ChooseRequest<T>) => openOverlay<T>({ type: 'choose', ...request }),
+    prompt: (request: PromptRequest) => openOverlay<string>({ type: 'prompt', ...request }),
+    sheet: (request: SheetRequest) => openOverlay<void>({ type: 'sheet', ...request }),
   };
 }

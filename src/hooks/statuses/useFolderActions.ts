@@ -17,39 +17,51 @@ export function useFolderActions() {
 
   const warnNotStored = () => toast.show({ text: t('common.settingNotStored'), tone: 'bad' });
 
-  async function pick(edition: Edition, old?: GrantedFolder): Promise<GrantOutcome['result']> {
+  async function pickFolder(
+    edition: Edition,
+    replacedFolder?: GrantedFolder,
+  ): Promise<GrantOutcome['result']> {
     // A double tap must not ask Android for a second picker.
     if (picking.current) return 'no-picker';
     picking.current = true;
-    const outcome = await (old ? statuses.regrant(old) : statuses.grant(edition));
+    const knownUris = settings.store.getState().folders.map(({ uri }) => uri);
+    const outcome = await (replacedFolder
+      ? statuses.regrant(replacedFolder)
+      : statuses.grant(edition));
     picking.current = false;
 
     if (outcome.result === 'refused') {
-      const again = await dialogs.confirm({
+      const shouldRetry = await dialogs.confirm({
         title: t('accounts.refused.title'),
         message: t(`accounts.refused.${outcome.problem}`, { name: outcome.folderName }),
         action: t('common.retry'),
       });
-      if (again) return pick(edition, old);
-    } else if (outcome.result === 'no-picker') {
-      toast.show({ text: t('accounts.noPicker'), tone: 'bad' });
-    } else if (outcome.result === 'granted' && !outcome.remembered) {
-      warnNotStored();
-    } else if (outcome.result === 'granted' && outcome.folder.edition !== edition) {
-      const app = EDITIONS[outcome.folder.edition].name;
-      toast.show({ text: t('accounts.otherEdition', { app }) });
+      if (shouldRetry) return pickFolder(edition, replacedFolder);
     }
-    return outcome.result;
+    if (outcome.result === 'no-picker') toast.show({ text: t('accounts.noPicker'), tone: 'bad' });
+    if (outcome.result !== 'granted') return outcome.result;
+
+    const { folder, remembered } = outcome;
+    if (!remembered) {
+      warnNotStored();
+    } else if (folder.edition !== edition) {
+      toast.show({ text: t('accounts.otherEdition', { app: EDITIONS[folder.edition].name }) });
+    } else if (knownUris.includes(folder.uri) && folder.uri !== replacedFolder?.uri) {
+      toast.show({ text: t('accounts.alreadyAdded') });
+    } else if (replacedFolder) {
+      toast.show({ text: t('accounts.regranted'), tone: 'good' });
+    }
+    return 'granted';
   }
 
   return {
-    chooseFolder: (edition?: Edition) => pick(edition ?? settings.store.getState().edition),
+    chooseFolder: (edition?: Edition) => pickFolder(edition ?? settings.store.getState().edition),
 
     /** By default the active folder. With none granted, it asks for a first one. */
     regrant(folder?: GrantedFolder) {
       const current = settings.store.getState();
-      const old = folder ?? activeFolder(current);
-      return pick((old ?? current).edition, old);
+      const replacedFolder = folder ?? activeFolder(current);
+      return pickFolder((replacedFolder ?? current).edition, replacedFolder);
     },
 
     switchEdition: (edition: Edition) => statuses.switchEdition(edition).catch(warnNotStored),

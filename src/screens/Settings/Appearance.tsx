@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Chips } from '@/components/Chips';
 import { ActionRow } from '@/components/Row';
 import { Section } from '@/components/Section';
@@ -7,7 +6,7 @@ import { useDialogs } from '@/hooks/overlay';
 import { useChangeSettings, useSetting } from '@/hooks/settings';
 import { LANGUAGE_NAMES } from '@/models/language';
 import { LANGUAGES, THEME_CHOICES, type Settings } from '@/models/settings';
-import { styles } from './styles';
+import { ChoiceSetting } from './ChoiceSetting';
 
 export function Appearance() {
   const { t } = useTranslation();
@@ -32,7 +31,7 @@ export function Appearance() {
 
   return (
     <Section title={t('settings.appearance')}>
-      <View style={styles.inset}>
+      <ChoiceSetting title={t('settings.theme')}>
         <Chips
           role="radio"
           label={t('settings.theme')}
@@ -40,7 +39,7 @@ export function Appearance() {
           value={theme}
           onChange={(chosen) => change({ theme: chosen })}
         />
-      </View>
+      </ChoiceSetting>
       <ActionRow
         icon="language-outline"
         title={t('settings.language')}

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Chips } from '@/components/Chips';
 import { Label } from '@/components/Label';
 import { SwitchRow } from '@/components/Row';
 import { useFormats } from '@/hooks/language';
 import { useChangeSettings, useSetting } from '@/hooks/settings';
 import { AUTOSAVE_KINDS } from '@/models/settings';
-import { styles } from './styles';
+import { ChoiceSetting } from './ChoiceSetting';
 
 export function BackgroundAutosave() {
   const { t } = useTranslation();
@@ -26,7 +25,7 @@ export function BackgroundAutosave() {
         onChange={(backgroundAutosave) => change({ backgroundAutosave })}
       />
       {enabled && (
-        <View style={styles.inset}>
+        <ChoiceSetting title={t('settings.backgroundKinds')}>
           <Chips
             role="radio"
             label={t('settings.backgroundKinds')}
@@ -42,7 +41,7 @@ export function BackgroundAutosave() {
               ? t('settings.neverRan')
               : t('settings.lastRan', { time: formats.dateTime(ranAt) })}
           </Label>
-        </View>
+        </ChoiceSetting>
       )}
     </>
   );

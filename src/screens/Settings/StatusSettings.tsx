@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { EditionSwitch } from '@/components/EditionSwitch';
 import { ActionRow, SwitchRow } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useChangeSettings, useSetting } from '@/hooks/settings';
 import { useFolderActions } from '@/hooks/statuses';
 import { BackgroundAutosave } from './BackgroundAutosave';
-import { styles } from './styles';
+import { ChoiceSetting } from './ChoiceSetting';
 
 export function StatusSettings() {
   const { t } = useTranslation();
@@ -19,9 +18,9 @@ export function StatusSettings() {
 
   return (
     <Section title={t('tabs.Statuses')}>
-      <View style={styles.inset}>
+      <ChoiceSetting title={t('accounts.edition')}>
         <EditionSwitch />
-      </View>
+      </ChoiceSetting>
       <SwitchRow
         icon="flash-outline"
         title={t('settings.autosave')}

@@ -54,7 +54,7 @@ export function StatusesScreen() {
           counts={{ image: grids.image.length, video: grids.video.length }}
           onChange={setKind}
         />
-        <SaveAllNew aside={selecting} />
+        <SaveAllNew hidden={selecting} />
       </View>
       <StatusNotices onRetry={refresh} />
       <MediaGrid

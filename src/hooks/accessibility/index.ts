@@ -1,0 +1,2 @@
+export * from './useAnnouncement';
+export * from './useIsLargeText';
