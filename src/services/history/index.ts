@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createDatabase } from '@/database';
 import { historyEntrySchema, type HistoryEntry } from '@/models/history';
-import type { Ports } from '@/ports';
+import { PortError, type Ports } from '@/ports';
 import { createHistoryState } from '@/stores/history';
 import { newId } from '@/utils/id';
 import type { HistoryService } from './types';
@@ -14,44 +14,45 @@ export function createHistoryService({
   ports: Pick<Ports, 'keyValue' | 'shell' | 'clock'>;
 }): HistoryService {
   const store = createHistoryState();
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
   const history = createDatabase(ports).collection({
     name: 'history',
     schema: historyEntrySchema,
     perPage: 64,
   });
-  // Shown all the same, and written with the next entry.
-  let unstored: HistoryEntry[] = [];
+  // Entries whose write failed. They are displayed, and retried with the next entry.
+  let pendingEntries: HistoryEntry[] = [];
 
-  async function show(): Promise<void> {
-    const entries = [...(await history.load()), ...unstored].reverse();
+  async function publishEntries(): Promise<void> {
+    const entries = [...(await history.load()), ...pendingEntries].reverse();
     store.setState({ entries: entries.sort((a, b) => b.at - a.at) });
   }
 
   return {
     store,
-    load: () => inTurn(show),
+    load: () => enqueue(publishEntries),
 
     record(details) {
       const entry = { ...details, id: newId(), at: ports.clock.now() };
-      return inTurn(async () => {
-        const put = [...unstored, entry];
-        unstored = await history.write({ put }).then(
+      return enqueue(async () => {
+        const put = [...pendingEntries, entry];
+        pendingEntries = await history.write({ put }).then(
           () => [],
           () => put,
         );
-        await show();
-        return unstored.length === 0;
+        await publishEntries();
+        return pendingEntries.length === 0;
       });
     },
 
-    removeBefore: (time) =>
-      inTurn(async () => {
-        const old = (await history.load()).filter((entry) => entry.at < time);
-        await history.write({ remove: old.map((entry) => entry.id) });
-        unstored = unstored.filter((entry) => entry.at >= time);
-        await show();
+    removeBefore: (cutoffTime) =>
+      enqueue(async () => {
+        const expiredEntries = (await history.load()).filter((entry) => entry.at < cutoffTime);
+        await history.write({ remove: expiredEntries.map((entry) => entry.id) });
+        pendingEntries = pendingEntries.filter((entry) => entry.at >= cutoffTime);
+        await publishEntries();
         await history.purgeSetAside();
+        if (!history.isWhole()) throw new PortError('unreadable');
       }),
   };
 }

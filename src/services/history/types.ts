@@ -7,6 +7,6 @@ export interface HistoryService {
   load(): Promise<void>;
   /** Says whether it was stored. One that was not is still shown, and is stored with the next. */
   record(entry: Omit<HistoryEntry, 'id' | 'at'>): Promise<boolean>;
-  /** Removes older entries, and any history text that was set aside. */
-  removeBefore(time: number): Promise<void>;
+  /** Removes older entries and any set-aside text. Rejects if some may still be stored. */
+  removeBefore(cutoffTime: number): Promise<void>;
 }

@@ -26,7 +26,7 @@ export function createLibraryService({ ports }: { ports: LibraryPorts }): Librar
 
   function load(): Promise<void> {
     return (loading ??= queue(async () => {
-      await ledger.catchUp();
+      await ledger.syncWithStorage();
       if (ledger.journal.size > 0) await reconciler.attempt();
       // An open entry may still need its staged file, to recognise its copy in the gallery.
       if (ledger.journal.size === 0) await sweepStaging(ports);

@@ -39,10 +39,14 @@ export function createFolders({ ports, settings }: StatusDependencies, onChange:
     );
   }
 
-  async function ask(hint: string, chosen: Edition, replacedUri?: string): Promise<GrantOutcome> {
+  async function requestGrant(
+    hintUri: string,
+    chosenEdition: Edition,
+    replacedUri?: string,
+  ): Promise<GrantOutcome> {
     let uri: string | null;
     try {
-      uri = await ports.statusFolders.pick(hint);
+      uri = await ports.statusFolders.pick(hintUri);
     } catch {
       return { result: 'no-picker' };
     }
@@ -51,7 +55,9 @@ export function createFolders({ ports, settings }: StatusDependencies, onChange:
     const problem = await problemWith(uri);
     if (problem) return { result: 'refused', problem, folderName: nameOf(uri) };
 
-    const picked = { uri, edition: editionOf(uri) ?? chosen };
+    // Retries a failed read, or the new list would overwrite the accounts that are stored.
+    await settings.load();
+    const picked = { uri, edition: editionOf(uri) ?? chosenEdition };
     const { folders, folder } = withGrant(granted(), picked, replacedUri);
     return update({ folders, edition: folder.edition, statusFolderUri: uri }).then(
       () => ({ result: 'granted', folder, remembered: true }),
@@ -63,10 +69,13 @@ export function createFolders({ ports, settings }: StatusDependencies, onChange:
     /** Adds a folder and shows it. It is filed under the edition that its path names. */
     grant(edition: Edition): Promise<GrantOutcome> {
       const isFirst = foldersOf(granted(), edition).length === 0;
-      return ask(hintAtPath(isFirst ? statusesPath(edition) : accountsPath(edition)), edition);
+      return requestGrant(
+        hintAtPath(isFirst ? statusesPath(edition) : accountsPath(edition)),
+        edition,
+      );
     },
 
-    regrant: ({ uri, edition }: GrantedFolder) => ask(hintAtFolder(uri), edition, uri),
+    regrant: ({ uri, edition }: GrantedFolder) => requestGrant(hintAtFolder(uri), edition, uri),
 
     switchEdition: (edition: Edition) => update({ edition }),
 

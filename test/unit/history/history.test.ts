@@ -57,3 +57,11 @@ test('removing old entries leaves no trace of them, even in damaged text', async
   expect(namesIn(await start())).toEqual(['recent']);
   expect([...values.values()].join()).not.toContain('secret');
 });
+
+test('removal rejects while a page is unreadable, since its entries remain stored', async () => {
+  const { ports } = createMemoryPhone();
+  await createHistoryService({ ports }).record(download('secret'));
+  const failReads = failing((call) => call === 'keyValue.get', 'unreadable');
+  const history = createHistoryService({ ports: intercept(ports, failReads) });
+  await expect(history.removeBefore(Infinity)).rejects.toMatchObject({ code: 'unreadable' });
+});

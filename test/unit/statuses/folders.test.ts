@@ -176,3 +176,15 @@ describe('several accounts', () => {
     expect(rig.chosen().statusFolderUri).toBe(home.uri);
   });
 });
+
+it('keeps the stored accounts when a grant follows a failed read of the settings', async () => {
+  const rig = await createRig();
+  await rig.grant(BUSINESS_FOLDER, 'business');
+  vi.spyOn(rig.phone.ports.keyValue, 'get').mockRejectedValueOnce(new PortError('unreadable'));
+  await rig.restart();
+  expect(rig.chosen().folders).toEqual([]);
+
+  await rig.grant();
+  await rig.restart();
+  expect(rig.chosen().folders.map(({ edition }) => edition)).toEqual(['business', 'standard']);
+});

@@ -12,14 +12,14 @@ const HIDDEN_FOR_MS = 90 * DAY_MS;
 // The media store keeps whole seconds, and some memory cards only even ones.
 const TIME_PRECISION_MS = 2 * SECOND_MS;
 
-export interface Differences {
+interface Differences {
   changed: Map<string, SavedMedia>;
   /** Ids of second records for one file. */
-  obsolete: string[];
+  duplicateIds: string[];
   /** Records hidden for longer than `HIDDEN_FOR_MS`. */
   expired: SavedMedia[];
   /** The files that no record accounts for. */
-  strays: Set<GalleryFile>;
+  unrecordedFiles: Set<GalleryFile>;
 }
 
 const hasSameTime = ({ fileModifiedAt }: SavedMedia, file: GalleryFile) =>
@@ -44,16 +44,20 @@ const RECOGNITIONS: ((media: SavedMedia, measured: MeasuredFile) => boolean)[] =
 ];
 
 /** A file has two records when it was adopted while its first record could not be read. */
-function keepOne(owners: readonly SavedMedia[], into: Differences): void {
+function keepOne(owners: readonly SavedMedia[], differences: Differences): void {
   const kept = owners.find((media) => !media.adopted) ?? owners[0]!;
   for (const media of owners.filter((owner) => owner !== kept)) {
-    into.obsolete.push(media.id);
-    if (media.favourite) into.changed.set(kept.id, { ...kept, favourite: true });
+    differences.duplicateIds.push(media.id);
+    if (media.favourite) differences.changed.set(kept.id, { ...kept, favourite: true });
   }
 }
 
 /** Pairs what has not changed, with no call for any file. Gives the records left over. */
-async function pairUnchanged({ ports, catalog }: Records, files: GalleryFile[], into: Differences) {
+async function pairUnchanged(
+  { ports, catalog }: Records,
+  files: GalleryFile[],
+  differences: Differences,
+) {
   const paired: SavedMedia[] = [];
   await inChunks(ports.shell, files, RECORDS_PER_SLICE, (chunk) => {
     for (const file of chunk) {
@@ -62,8 +66,8 @@ async function pairUnchanged({ ports, catalog }: Records, files: GalleryFile[], 
         if (isPresent(media) && isInPlace(media, file) && hasSameTime(media, file))
           paired.push(media);
       }
-      if (paired.length === before) into.strays.add(file);
-      else if (paired.length > before + 1) keepOne(paired.slice(before), into);
+      if (paired.length === before) differences.unrecordedFiles.add(file);
+      else if (paired.length > before + 1) keepOne(paired.slice(before), differences);
     }
   });
   if (paired.length === catalog.presentCount()) return catalog.hidden();
@@ -71,47 +75,58 @@ async function pairUnchanged({ ports, catalog }: Records, files: GalleryFile[], 
   return catalog.all().filter((media) => !settled.has(media));
 }
 
-async function pairChanged({ ports }: Records, unpaired: SavedMedia[], into: Differences) {
-  const suitors = createGroups<SavedMedia>();
+async function pairChanged({ ports }: Records, unpaired: SavedMedia[], differences: Differences) {
+  const recordsByUriOrName = createGroups<SavedMedia>();
   const presentFirst = [...unpaired.filter(isPresent), ...unpaired.filter((it) => !isPresent(it))];
   await inChunks(ports.shell, presentFirst, RECORDS_PER_SLICE, (chunk) => {
     for (const media of chunk) {
-      suitors.add(media.fileUri, media);
-      suitors.add(media.displayName, media);
+      recordsByUriOrName.add(media.fileUri, media);
+      recordsByUriOrName.add(media.displayName, media);
     }
   });
-  const suitorsOf = (file: GalleryFile) => [...suitors.get(file.uri), ...suitors.get(file.name)];
-  const courted = [...into.strays].filter((file) => suitorsOf(file).length > 0);
-  const measuredFiles = await measure(ports, courted);
+  const getCandidates = (file: GalleryFile) => [
+    ...recordsByUriOrName.get(file.uri),
+    ...recordsByUriOrName.get(file.name),
+  ];
+  const filesWithCandidates = [...differences.unrecordedFiles].filter(
+    (file) => getCandidates(file).length > 0,
+  );
+  const measuredFiles = await measure(ports, filesWithCandidates);
 
   for (const recognises of RECOGNITIONS) {
     await inChunks(ports.shell, measuredFiles, RECORDS_PER_SLICE, (chunk) => {
       for (const measured of chunk) {
         const { file, size } = measured;
-        const owner = suitorsOf(file).find(
-          (media) => !into.changed.has(media.id) && recognises(media, measured),
+        const owner = getCandidates(file).find(
+          (media) => !differences.changed.has(media.id) && recognises(media, measured),
         );
-        if (owner && into.strays.delete(file)) {
-          into.changed.set(owner.id, linkTo({ ...owner, sizeBytes: size }, file));
+        if (owner && differences.unrecordedFiles.delete(file)) {
+          differences.changed.set(owner.id, linkTo({ ...owner, sizeBytes: size }, file));
         }
       }
     });
   }
 }
 
-/** Changes nothing, and rejects if the gallery fails to answer any question. */
+/** Read-only. Rejects if any gallery call fails. */
 export async function compareWithGallery(records: Records): Promise<Differences> {
   const { gallery, clock } = records.ports;
-  const found: Differences = { changed: new Map(), obsolete: [], expired: [], strays: new Set() };
-  const unpaired = await pairUnchanged(records, await gallery.list(), found);
-  if (found.strays.size > 0 && unpaired.length > 0) await pairChanged(records, unpaired, found);
+  const differences: Differences = {
+    changed: new Map(),
+    duplicateIds: [],
+    expired: [],
+    unrecordedFiles: new Set(),
+  };
+  const unpaired = await pairUnchanged(records, await gallery.list(), differences);
+  if (differences.unrecordedFiles.size > 0 && unpaired.length > 0)
+    await pairChanged(records, unpaired, differences);
 
   const now = clock.now();
   for (const media of unpaired) {
     const { id, missingSince } = media;
-    if (found.changed.has(id)) continue;
-    if (missingSince === undefined) found.changed.set(id, { ...media, missingSince: now });
-    else if (now - missingSince > HIDDEN_FOR_MS) found.expired.push(media);
+    if (differences.changed.has(id)) continue;
+    if (missingSince === undefined) differences.changed.set(id, { ...media, missingSince: now });
+    else if (now - missingSince > HIDDEN_FOR_MS) differences.expired.push(media);
   }
-  return found;
+  return differences;
 }

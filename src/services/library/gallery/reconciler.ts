@@ -15,21 +15,21 @@ export function createReconciler(records: Records) {
   const { ports, ledger } = records;
   let hasRun = false;
 
-  /** Once it resolves, every record on show points at its own file. */
+  /** Once it resolves, every visible record points at its own file. */
   async function run(): Promise<void> {
-    await ledger.catchUp();
-    const { changed, obsolete, expired, strays } = await compareWithGallery(records);
+    await ledger.syncWithStorage();
+    const { changed, duplicateIds, expired, unrecordedFiles } = await compareWithGallery(records);
     await inChunks(ports.shell, [...changed.values()], CHANGES_PER_WRITE, (put) =>
       ledger.recordChange({ media: { put } }),
     );
-    await inChunks(ports.shell, obsolete, CHANGES_PER_WRITE, (remove) =>
+    await inChunks(ports.shell, duplicateIds, CHANGES_PER_WRITE, (remove) =>
       ledger.recordChange({ media: { remove } }),
     );
     await inChunks(ports.shell, expired, CHANGES_PER_WRITE, ledger.removeRecords);
-    await replayJournal(records, strays);
+    await replayJournal(records, unrecordedFiles);
     // Oldest first, which leaves the newest on the last pages, where start-up looks for them.
-    const unknown = [...strays].sort((a, b) => a.modifiedAt - b.modifiedAt);
-    await inChunks(ports.shell, unknown, ADOPTIONS_PER_WRITE, async (files) =>
+    const filesToAdopt = [...unrecordedFiles].sort((a, b) => a.modifiedAt - b.modifiedAt);
+    await inChunks(ports.shell, filesToAdopt, ADOPTIONS_PER_WRITE, async (files) =>
       ledger.recordChange({ media: { put: (await measure(ports, files)).map(adopt) } }),
     );
     hasRun = true;

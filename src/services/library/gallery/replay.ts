@@ -1,81 +1,126 @@
 import { splitName } from '@/models/mediaType';
 import { isPresent, type SavedMedia } from '@/models/savedMedia';
 import type { GalleryFile } from '@/ports';
+import { newId } from '@/utils/id';
 import type { Records } from '../context';
 import type { Addition, Renaming } from '../records/journal';
 import { linkTo, measure } from './linking';
-import { finishAddition, removeFile, renameFile } from './steps';
+import { closeJournalEntry, finishAddition, removeFile, renameFile } from './steps';
 
-/** On a clash of its own, the gallery adds to the name that it was asked for. */
-const isNamedAfter = (name: string) => (file: GalleryFile) =>
-  file.name.startsWith(splitName(name).stem);
+/** The media store resolves a name collision by appending to the stem of `requestedName`. */
+const hasRequestedName = (file: GalleryFile, requestedName: string) =>
+  file.name.startsWith(splitName(requestedName).stem);
 
-async function withDigest({ ports }: Records, files: GalleryFile[], digest: () => Promise<string>) {
-  const wanted = files.length > 0 && (await digest());
-  for (const file of files) if ((await ports.gallery.digest(file.uri)) === wanted) return file;
+async function findByDigest(
+  { ports }: Records,
+  files: GalleryFile[],
+  getExpectedDigest: () => Promise<string>,
+): Promise<GalleryFile | undefined> {
+  if (files.length === 0) return undefined;
+  const expectedDigest = await getExpectedDigest();
+  for (const file of files) {
+    if ((await ports.gallery.digest(file.uri)) === expectedDigest) return file;
+  }
   return undefined;
 }
 
-/** Each replay is given the files that could be its own, and answers with the one that was. */
-async function replayAddition(records: Records, id: string, step: Addition, files: GalleryFile[]) {
-  const { ports, ledger } = records;
-  const added =
+/**
+ * A replay attempts a delete only once, and keeps the file if that fails. Deleting can open a
+ * system dialog, and a retry on every reconcile would reopen it each time the user denied it.
+ */
+const tryRemoveFile = (records: Records, uri: string) =>
+  removeFile(records, uri).then(
+    () => true,
+    () => false,
+  );
+
+/** Returns the one of `candidates` that the addition created, if any. */
+async function replayAddition(
+  records: Records,
+  id: string,
+  step: Addition,
+  candidates: GalleryFile[],
+): Promise<GalleryFile | undefined> {
+  const { ports, catalog } = records;
+  const addedFile =
     (await ports.files.size(step.from)) === null
-      ? files.find(isNamedAfter(step.media.displayName))
-      : await withDigest(records, files, () => ports.files.digest(step.from));
-  if (added) await finishAddition(records, id, step, added);
-  else await ledger.recordChange({ journal: { remove: [id] } });
-  return added;
-}
-
-/** A rename can fall back to copying and then deleting, and be cut off after either. */
-async function replayRenaming(records: Records, id: string, step: Renaming, files: GalleryFile[]) {
-  const { ports, catalog, ledger } = records;
-  const media = catalog.get(id)!;
-  const named = files.filter(isNamedAfter(step.name));
-  if (!isPresent(media)) {
-    const [copy] = named;
-    const put = copy ? [linkTo(media, copy)] : [];
-    await ledger.recordChange({ media: { put }, journal: { remove: [id] } });
-    return copy;
+      ? candidates.find((file) => hasRequestedName(file, step.media.displayName))
+      : await findByDigest(records, candidates, () => ports.files.digest(step.from));
+  if (!addedFile) {
+    await closeJournalEntry(records, id);
+    return undefined;
   }
-  const copy = await withDigest(records, named, () => ports.gallery.digest(media.fileUri));
-  if (copy) await removeFile(records, copy.uri);
-  if (step.retry) await renameFile(records, media, { ...step, retry: false });
-  else await ledger.recordChange({ journal: { remove: [id] } });
-  return copy;
+
+  const shortCopy = catalog.find(id);
+  if (shortCopy && !(await tryRemoveFile(records, shortCopy.fileUri))) {
+    const separateRecord = { id: newId(), fileUri: addedFile.uri, ...step.media };
+    await closeJournalEntry(records, id, linkTo(separateRecord, addedFile));
+  } else {
+    await finishAddition(records, id, step, addedFile);
+  }
+  return addedFile;
 }
 
-async function straysLike(
+/**
+ * A rename can fall back to a copy and a delete, and be interrupted after either.
+ * Returns the one of `candidates` that was linked to the record or removed, if any.
+ */
+async function replayRenaming(
+  records: Records,
+  id: string,
+  step: Renaming,
+  candidates: GalleryFile[],
+): Promise<GalleryFile | undefined> {
+  const { ports, catalog } = records;
+  const media = catalog.get(id)!;
+  const namedFiles = candidates.filter((file) => hasRequestedName(file, step.name));
+  if (!isPresent(media)) {
+    const [renamedFile] = namedFiles;
+    await closeJournalEntry(records, id, renamedFile && linkTo(media, renamedFile));
+    return renamedFile;
+  }
+
+  const copy = await findByDigest(records, namedFiles, () => ports.gallery.digest(media.fileUri));
+  const isCopyRemoved = copy !== undefined && (await tryRemoveFile(records, copy.uri));
+  if (step.retry) await renameFile(records, media, { ...step, retry: false });
+  else await closeJournalEntry(records, id);
+  return isCopyRemoved ? copy : undefined;
+}
+
+/** The unrecorded files of this `kind` and `sizeBytes`, newest first. */
+async function findCandidates(
   { ports }: Records,
-  strays: ReadonlySet<GalleryFile>,
+  unrecordedFiles: ReadonlySet<GalleryFile>,
   { kind, sizeBytes }: Pick<SavedMedia, 'kind' | 'sizeBytes'>,
 ): Promise<GalleryFile[]> {
-  const ofKind = [...strays].filter((file) => file.kind === kind);
-  return (await measure(ports, ofKind))
+  const filesOfKind = [...unrecordedFiles].filter((file) => file.kind === kind);
+  return (await measure(ports, filesOfKind))
     .filter(({ size }) => size === sizeBytes)
     .map(({ file }) => file)
     .sort((a, b) => b.modifiedAt - a.modifiedAt);
 }
 
-/** Finishes or undoes each change that was cut off, and takes its file out of `strays`. */
-export async function replayJournal(records: Records, strays: Set<GalleryFile>): Promise<void> {
+/** Completes or rolls back each interrupted change, and removes its file from `unrecordedFiles`. */
+export async function replayJournal(
+  records: Records,
+  unrecordedFiles: Set<GalleryFile>,
+): Promise<void> {
   const { catalog, ledger } = records;
   for (const { id, step } of [...ledger.journal.values()]) {
     const media = step.action === 'add' ? step.media : catalog.get(id);
     if (!media) {
-      await ledger.recordChange({ journal: { remove: [id] } });
+      await closeJournalEntry(records, id);
       continue;
     }
-    const files = await straysLike(records, strays, media);
+    const candidates = await findCandidates(records, unrecordedFiles, media);
     try {
-      const own = await (step.action === 'add'
-        ? replayAddition(records, id, step, files)
-        : replayRenaming(records, id, step, files));
-      if (own) strays.delete(own);
+      const claimedFile = await (step.action === 'add'
+        ? replayAddition(records, id, step, candidates)
+        : replayRenaming(records, id, step, candidates));
+      if (claimedFile) unrecordedFiles.delete(claimedFile);
     } catch {
-      // The entry stays for the next try, so no file that may be its own can be adopted yet.
-      for (const file of files) strays.delete(file);
+      // The entry stays open for the next reconcile, so none of its candidates may be adopted yet.
+      for (const file of candidates) unrecordedFiles.delete(file);
     }
   }
 }

@@ -18,45 +18,51 @@ export async function removeFile({ ports }: Records, uri: string): Promise<boole
   }
 }
 
-/** Stores a record and closes its journal entry, in one transaction. */
-async function conclude({ ledger }: Records, media: SavedMedia): Promise<SavedMedia> {
-  await ledger.recordChange({ media: { put: [media] }, journal: { remove: [media.id] } });
-  return media;
+/** Removes the journal entry `id` and stores `media`, if given, in one transaction. */
+export function closeJournalEntry({ ledger }: Records, id: string, media?: SavedMedia) {
+  return ledger.recordChange({ media: { put: media ? [media] : [] }, journal: { remove: [id] } });
 }
 
 export async function renameFile(
   records: Records,
   media: SavedMedia,
-  wanted: Renaming,
+  step: Renaming,
 ): Promise<SavedMedia> {
+  const { ports, catalog, ledger } = records;
   const { id } = media;
-  const name = records.catalog.freeName(wanted.name, id);
-  if (name === media.displayName) return conclude(records, media);
-  await records.ledger.commit({ journal: { put: [{ id, step: { ...wanted, name } }] } });
-  return conclude(records, linkTo(media, await records.ports.gallery.rename(media.fileUri, name)));
+  const name = catalog.freeName(step.name, id);
+  let renamedMedia = media;
+  if (name !== media.displayName) {
+    await ledger.commit({ journal: { put: [{ id, step: { ...step, name } }] } });
+    renamedMedia = linkTo(media, await ports.gallery.rename(media.fileUri, name));
+  }
+  await closeJournalEntry(records, id, renamedMedia);
+  return renamedMedia;
 }
 
-/** What remains of an addition once its file is in the gallery. */
+/**
+ * Records `file` once it is in the gallery. If record `id` exists it is a short copy, whose file
+ * the caller has removed, and `file` takes over that record and its name.
+ */
 export async function finishAddition(
   records: Records,
   id: string,
   { media }: Addition,
   file: GalleryFile,
 ): Promise<SavedMedia> {
-  const { catalog, ledger } = records;
-  const short = catalog.get(id);
-  if (!short) return conclude(records, linkTo({ id, fileUri: file.uri, ...media }, file));
+  const shortCopy = records.catalog.get(id);
+  if (!shortCopy) {
+    const addedMedia = linkTo({ id, fileUri: file.uri, ...media }, file);
+    await closeJournalEntry(records, id, addedMedia);
+    return addedMedia;
+  }
 
-  // The whole file went in under a spare name, so that the short copy could go last.
-  if (catalog.find(id)) await removeFile(records, short.fileUri);
-  const whole = linkTo(
-    { ...short, sizeBytes: media.sizeBytes, originHash: media.originHash },
-    file,
-  );
-  const step: Renaming = { action: 'rename', name: short.displayName, retry: true };
-  await ledger.recordChange({
-    media: { put: [whole] },
+  const { sizeBytes, originHash } = media;
+  const completeMedia = linkTo({ ...shortCopy, sizeBytes, originHash }, file);
+  const step: Renaming = { action: 'rename', name: shortCopy.displayName, retry: true };
+  await records.ledger.recordChange({
+    media: { put: [completeMedia] },
     journal: { put: [{ id, step }] },
   });
-  return renameFile(records, whole, step);
+  return renameFile(records, completeMedia, step);
 }

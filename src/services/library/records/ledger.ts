@@ -45,8 +45,8 @@ export function createLedger(
   const deletes = new Map<string, DeleteMarker>();
   /** An index of `deletes`, rebuilt on first use after a change. */
   let deletedNames: Set<string> | undefined;
-  const unstored: LedgerChange[] = [];
-  let unpublished = false;
+  const pendingChanges: LedgerChange[] = [];
+  let hasUnpublishedChanges = false;
 
   const database = createDatabase(ports);
   const stored = {
@@ -73,12 +73,12 @@ export function createLedger(
     applyTo(journal, change.journal);
     applyTo(deletes, change.deletes);
     if (change.deletes) deletedNames = undefined;
-    unpublished ||= Boolean(change.media?.put?.length || change.media?.remove?.length);
+    hasUnpublishedChanges ||= Boolean(change.media?.put?.length || change.media?.remove?.length);
   }
 
   function publishChanges(): void {
-    if (!unpublished) return;
-    unpublished = false;
+    if (!hasUnpublishedChanges) return;
+    hasUnpublishedChanges = false;
     publish();
   }
 
@@ -90,9 +90,9 @@ export function createLedger(
     );
 
   async function flush(): Promise<void> {
-    for (let change = unstored[0]; change; change = unstored[0]) {
+    for (let change = pendingChanges[0]; change; change = pendingChanges[0]) {
       await write(change);
-      unstored.shift();
+      pendingChanges.shift();
     }
   }
 
@@ -102,7 +102,7 @@ export function createLedger(
    */
   async function recordChange(change: LedgerChange): Promise<void> {
     apply(change);
-    unstored.push(change);
+    pendingChanges.push(change);
     await flush().catch(() => undefined);
     publishChanges();
   }
@@ -116,14 +116,14 @@ export function createLedger(
       publishChanges();
     },
 
-    /** Reads what is unread and stores what is unstored. With neither, it calls no port. */
-    async catchUp(): Promise<void> {
+    /** Reads unread pages and retries pending writes. With neither, it calls no port. */
+    async syncWithStorage(): Promise<void> {
       await Promise.all(Object.values(stored).map((collection) => collection.read()));
       await flush().catch(() => undefined);
       publishChanges();
     },
 
-    /** For an intention: it takes effect once it is stored, and rejects if it cannot be. */
+    /** Applies `change` only after it is stored, and rejects if the write fails. */
     async commit(change: LedgerChange): Promise<void> {
       await flush();
       await write(change);

@@ -4,11 +4,11 @@ import { isPresent, type SavedMedia } from '@/models/savedMedia';
 import type { PrivatePath } from '@/ports';
 import { newId } from '@/utils/id';
 import type { LibraryContext } from '../context';
-import { finishAddition } from '../gallery/steps';
+import { finishAddition, removeFile } from '../gallery/steps';
 import type { Addition } from '../records/journal';
 import { SaveError } from './failure';
 
-export interface Incoming {
+interface IncomingFile {
   /** A private file, already under a name that is free in the gallery. */
   path: PrivatePath;
   source: Source;
@@ -42,7 +42,7 @@ export async function savedCopies(
 /** Journals the file, copies it into the gallery, and records it. */
 export async function addToLibrary(
   context: LibraryContext,
-  { path, replaces, ...origin }: Incoming,
+  { path, replaces, ...origin }: IncomingFile,
 ): Promise<SavedMedia> {
   const { ports, catalog, ledger, reconciler } = context;
   const displayName = path[path.length - 1]!;
@@ -57,15 +57,18 @@ export async function addToLibrary(
     throw new SaveError('records-unwritable');
   });
 
-  const copies = () => catalog.withHash(origin.originHash).filter(isPresent);
-  const earlier = new Set(copies().map((copy) => copy.id));
+  const getCopies = () => catalog.withHash(origin.originHash).filter(isPresent);
+  const previousIds = new Set(getCopies().map((copy) => copy.id));
   try {
-    return await finishAddition(context, id, step, await ports.gallery.add(path, kind));
+    const file = await ports.gallery.add(path, kind);
+    // The short copy is removed only once the complete file is in the gallery.
+    if (replaces) await removeFile(context, replaces.fileUri);
+    return await finishAddition(context, id, step, file);
   } catch (error) {
-    // A call can fail after it has done its work, so the gallery is asked what happened.
+    // A port call can reject after taking effect, so the gallery decides the outcome.
     await reconciler.attempt();
-    const added = copies().find((copy) => !earlier.has(copy.id));
-    if (!added) throw error;
-    return added;
+    const addedMedia = getCopies().find((copy) => !previousIds.has(copy.id));
+    if (!addedMedia) throw error;
+    return addedMedia;
   }
 }

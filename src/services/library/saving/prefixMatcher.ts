@@ -1,7 +1,7 @@
 import { KIB } from '@/constants/limits';
 import { isPresent, type SavedMedia } from '@/models/savedMedia';
 import type { StatusItem } from '@/models/status';
-import { errorCodeOf, type PrivatePath } from '@/ports';
+import type { PrivatePath } from '@/ports';
 import { createBreather } from '@/utils/slices';
 import type { LibraryPorts, Records } from '../context';
 import { withStagingPath } from './staging';
@@ -29,11 +29,11 @@ async function isPrefixPair(
   return byteCount > 0;
 }
 
-function matchesSavedFile(ports: LibraryPorts, stagedPath: PrivatePath, media: SavedMedia) {
+async function matchesSavedFile(ports: LibraryPorts, stagedPath: PrivatePath, media: SavedMedia) {
+  // A media store row can outlive its file. Any other failure rejects, so that it is not cached.
+  if (!(await ports.gallery.size(media.fileUri))) return false;
   return withStagingPath(ports, 'saved', async (savedPath) => {
-    await ports.files.copyIn(media.fileUri, savedPath).catch((error: unknown) => {
-      if (errorCodeOf(error) !== 'not-found') throw error;
-    });
+    await ports.files.copyIn(media.fileUri, savedPath);
     return isPrefixPair(ports, savedPath, stagedPath);
   });
 }

@@ -1,0 +1,82 @@
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { getScannedItems, installAndroidApp, scanAndAutosave } from './androidApp';
+import { shown } from './harness';
+
+// One port call makes several native calls. These tests interrupt an operation between them.
+
+const realSetImmediate = setImmediate;
+afterEach(() => void vi.unstubAllGlobals());
+
+/** The fakes start each asynchronous native call with `setImmediate`. */
+function interceptNativeCalls(handleCall: (callIndex: number, proceed: () => void) => void) {
+  let callCount = 0;
+  vi.stubGlobal('setImmediate', (proceed) => realSetImmediate(handleCall, callCount++, proceed));
+  return () => callCount;
+}
+
+const HABITS = [{}, { rowOnMove: 'gets-new-id' }, { ownFilesWritable: false }];
+const FAULT_KINDS = ['a kill', 'a failed query'];
+const OPERATIONS = {
+  'saving the first video': {
+    savedText: null,
+    runOperation: (app) => app.statuses.save(getScannedItems(app)),
+  },
+  'replacing a short copy': {
+    savedText: 'comp',
+    runOperation: (app) => app.statuses.keepUp(),
+  },
+  renaming: {
+    savedText: 'complete',
+    runOperation: (app) => app.library.rename(shown(app.library)[0].id, 'trip'),
+  },
+};
+
+async function runInterrupted(operation, habits, faultKind, faultCallIndex: number) {
+  const { app, phone, startProcess, writeStatus, readGallery } = await installAndroidApp(
+    { autosave: true },
+    habits,
+  );
+  if (operation.savedText) writeStatus('a.mp4', operation.savedText);
+  await scanAndAutosave(app);
+  writeStatus('a.mp4', 'complete');
+  await app.statuses.scan();
+
+  let getCallCount;
+  const killed = new Promise<void>((resolveKilled) => {
+    getCallCount = interceptNativeCalls((callIndex, proceed) => {
+      if (faultKind === 'a kill' && callIndex >= faultCallIndex) return resolveKilled();
+      phone.habits.mediaStoreAnswers = callIndex !== faultCallIndex;
+      proceed();
+    });
+  });
+  await Promise.race([operation.runOperation(app), killed]);
+  vi.unstubAllGlobals();
+  phone.habits.mediaStoreAnswers = true;
+
+  const restartedApp = await startProcess();
+  await restartedApp.library.reconcile();
+  await scanAndAutosave(restartedApp);
+  return {
+    wasInterrupted: getCallCount() > faultCallIndex,
+    texts: readGallery(),
+    sources: shown(restartedApp.library).map((media) => media.source),
+  };
+}
+
+describe.each(Object.entries(OPERATIONS))('%s', (_name, operation) => {
+  describe.each(HABITS)('with habits %j', (habits) => {
+    test.each(FAULT_KINDS)('leaves one complete file after %s at any call', async (faultKind) => {
+      let callIndex = 0;
+      let result;
+      do {
+        result = await runInterrupted(operation, habits, faultKind, callIndex);
+        expect(result, `callIndex=${callIndex}`).toMatchObject({
+          texts: ['complete'],
+          sources: ['messaging'],
+        });
+        callIndex += 1;
+      } while (result.wasInterrupted);
+      expect(callIndex).toBeGreaterThan(3);
+    });
+  });
+});
