@@ -5,50 +5,64 @@ import type { Entry } from './entry';
 
 export type Group = LibraryTab | Source;
 
-/** Records laid out so that native calls do the looping, which matters without a JIT. */
+/** Records laid out so that built-in functions do the looping, which matters without a JIT. */
 interface Section {
   records: SavedMedia[];
-  /** Their search keys, joined by the separator. */
+  /** Their search keys, joined by `SEPARATOR`. */
   text: string;
-  /** For each record, where the next one's key starts. */
-  ends: number[];
+  /** For each record, the offset in `text` of the next record's key. */
+  endOffsets: number[];
 }
 
-export type BlockIndex = Partial<Record<Group, Section>>;
+type SectionsByGroup = Partial<Record<Group, Section>>;
+
+export interface BlockIndex {
+  all: SectionsByGroup;
+  favourites: SectionsByGroup;
+}
 
 // Folded text has no capitals, so no search can match across one.
 const SEPARATOR = 'X';
 
-function sectionOf(entries: readonly Entry[]): Section {
-  const keys = entries.map((entry) => entry.searchKey);
-  let end = 0;
+function createSection(entries: readonly Entry[]): Section {
+  const searchKeys = entries.map((entry) => entry.searchKey);
+  let endOffset = 0;
   return {
     records: entries.map((entry) => entry.media),
-    text: keys.join(SEPARATOR),
-    ends: keys.map((key) => (end += key.length + 1)),
+    text: searchKeys.join(SEPARATOR),
+    endOffsets: searchKeys.map((key) => (endOffset += key.length + 1)),
   };
 }
 
-export function indexBlock(entries: Entry[]): BlockIndex {
+function createSections(entries: Entry[]): SectionsByGroup {
   const groups: Partial<Record<Group, Entry[]>> = { all: entries };
   for (const entry of entries) {
     (groups[entry.media.kind] ??= []).push(entry);
     (groups[entry.media.source] ??= []).push(entry);
   }
   return Object.fromEntries(
-    Object.entries(groups).map(([group, members]) => [group, sectionOf(members)]),
+    Object.entries(groups).map(([group, members]) => [group, createSection(members)]),
   );
 }
 
-/** Adds, in order, the records whose folded name contains the folded needle. */
+export function createBlockIndex(entries: Entry[]): BlockIndex {
+  return {
+    all: createSections(entries),
+    favourites: createSections(entries.filter((entry) => entry.media.favourite)),
+  };
+}
+
+/** Appends to `matches`, in order, the records whose search key contains `searchKey`. */
 export function collectMatches(
-  { records, text, ends }: Section,
-  needle: string,
-  into: SavedMedia[],
+  { records, text, endOffsets }: Section,
+  searchKey: string,
+  matches: SavedMedia[],
 ): void {
   let index = 0;
-  for (let at = text.indexOf(needle); at >= 0; at = text.indexOf(needle, ends[index])) {
-    while (ends[index]! <= at) index += 1;
-    into.push(records[index]!);
+  let offset = text.indexOf(searchKey);
+  while (offset >= 0) {
+    while (endOffsets[index]! <= offset) index += 1;
+    matches.push(records[index]!);
+    offset = text.indexOf(searchKey, endOffsets[index]);
   }
 }

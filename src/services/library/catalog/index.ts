@@ -1,8 +1,8 @@
 import { foldName, freeName } from '@/models/fileName';
 import { isPresent, originNameOf, type SavedMedia } from '@/models/savedMedia';
-import { entryOf, type Entry } from './entry';
+import { createEntry, type Entry } from './entry';
 import { createGroups } from './groups';
-import { createShelves } from './shelves';
+import { createQueryIndex } from './queryIndex';
 
 export type Catalog = ReturnType<typeof createCatalog>;
 
@@ -16,7 +16,7 @@ export function createCatalog() {
   const byName = createGroups<SavedMedia>();
   const byOriginName = createGroups<SavedMedia>();
   const hidden = new Set<SavedMedia>();
-  const shelves = createShelves();
+  const queryIndex = createQueryIndex();
 
   function remove(id: string): void {
     const entry = entries.get(id);
@@ -26,17 +26,17 @@ export function createCatalog() {
     byHash.remove(media.originHash, media);
     byName.remove(entry.searchKey, media);
     if (media.originName) byOriginName.remove(media.originName, media);
-    if (!hidden.delete(media)) shelves.remove(entry);
+    if (!hidden.delete(media)) queryIndex.removeEntry(entry);
   }
 
   function set(id: string, media: SavedMedia): void {
     remove(id);
-    const entry = entryOf(media);
+    const entry = createEntry(media);
     entries.set(id, entry);
     byHash.add(media.originHash, media);
     byName.add(entry.searchKey, media);
     if (media.originName) byOriginName.add(media.originName, media);
-    if (isPresent(media)) shelves.add(entry);
+    if (isPresent(media)) queryIndex.addEntry(entry);
     else hidden.add(media);
   }
 
@@ -52,9 +52,9 @@ export function createCatalog() {
     withHash: byHash.get,
     hidden: () => [...hidden],
     presentCount: () => entries.size - hidden.size,
-    select: shelves.select,
-    prepare: shelves.prepare,
-    totals: shelves.totals,
+    select: queryIndex.selectRecords,
+    prepare: queryIndex.indexChangedBlocks,
+    totals: queryIndex.getTotals,
     isSaved: (originHash: string) => byHash.get(originHash).some(isPresent),
 
     find(id: string): SavedMedia | undefined {
