@@ -38,7 +38,7 @@ export function createSaver(
       savedItems.length < savedHashes.size ||
       summary.failures.some((reason) => reason === 'expired' || reason === 'still-writing');
     scanner.markSaved(savedItems);
-    if (isScanStale) scanner.invalidateEntries();
+    if (isScanStale) scanner.invalidateEntries(items);
     return { summary, isScanStale };
   }
 

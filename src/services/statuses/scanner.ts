@@ -87,6 +87,9 @@ export function createScanner({ ports, settings }: StatusDependencies, store: St
   const getEntries = () =>
     getGrantedUris().flatMap((uri) => [...(getCurrentScan(uri)?.entriesByUri.values() ?? [])]);
 
+  const findEntries = (items: readonly StatusItem[]) =>
+    items.flatMap((item) => scansByFolderUri.get(item.folderUri)?.entriesByUri.get(item.uri) ?? []);
+
   return {
     /** Lists every granted folder, the visible ones first. Never rejects. */
     scan: coalesceCalls(async () => {
@@ -109,16 +112,15 @@ export function createScanner({ ports, settings }: StatusDependencies, store: St
       return scans.length > 0 && scans.every((scan) => scan !== undefined && scan.childCount > 0);
     },
 
-    /** Makes the next scan read the size of every file. */
-    invalidateEntries() {
-      for (const entry of getEntries()) entry.needsRead = true;
+    /** Makes the next scan read the size of each of `items`, or of every file by default. */
+    invalidateEntries(items?: readonly StatusItem[]) {
+      const entries = items ? findEntries(items) : getEntries();
+      for (const entry of entries) entry.needsRead = true;
     },
 
     /** Restarts the watch period of each of `items`. */
     markSaved(items: readonly StatusItem[]) {
-      for (const { folderUri, uri } of items) {
-        const entry = scansByFolderUri.get(folderUri)?.entriesByUri.get(uri);
-        if (!entry) continue;
+      for (const entry of findEntries(items)) {
         entry.savedAt = ports.clock.now();
         entry.needsRead = true;
       }

@@ -80,3 +80,13 @@ test('beside a save on screen it leaves one copy of each', async () => {
   expect(phone.galleryNames()).toEqual(names.sort());
   expect(app.library.totals().all.count).toBe(12);
 });
+
+test.each([
+  [{ autosave: true, backgroundAutosave: true }, 60],
+  [{ autosave: true, backgroundAutosave: false }, 24 * 60],
+  [{ autosave: false, backgroundAutosave: true }, 24 * 60],
+])('with %j it is scheduled every %d minutes', async (change, expectedMinutes) => {
+  const app = await installWith(change);
+  await app.background.schedule();
+  expect(phone.controls.seen.scheduledMinutes).toBe(expectedMinutes);
+});

@@ -1,9 +1,62 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DAY_MS } from '@/constants/limits';
+import { STANDARD_FOLDER } from '../../support/phone';
 import { getScannedItems, installAndroidApp, scanAndAutosave } from './androidApp';
 import { namesIn, shown } from './harness';
 
 const BACKGROUND_SETTINGS = { autosave: true, backgroundAutosave: true };
+
+test('saving, sharing, renaming and deleting leave the Statuses folder unchanged', async () => {
+  const { app, phone, writeStatus } = await installAndroidApp({ autosave: true });
+  writeStatus('a.jpg', 'photo');
+  await scanAndAutosave(app);
+  const [{ id }] = shown(app.library);
+  await app.sharing.share(getScannedItems(app));
+  await app.library.rename(id, 'trip');
+  await app.library.remove([id]);
+
+  const statusDirectory = path.join(phone.dir, STANDARD_FOLDER);
+  expect(fs.readdirSync(statusDirectory)).toEqual(['.nomedia', 'a.jpg']);
+  expect(fs.readFileSync(path.join(statusDirectory, 'a.jpg'), 'utf8')).toBe('photo');
+});
+
+test('a reconcile requested during a save does not adopt the new file', async () => {
+  const { startProcess, writeStatus } = await installAndroidApp({ autosave: true });
+  const galleryCalls: string[] = [];
+  let reconcileRun;
+  const app = await startProcess(async (call, proceed) => {
+    if (call === 'gallery.add') reconcileRun = app.library.reconcile();
+    const result = await proceed();
+    if (call.startsWith('gallery.')) galleryCalls.push(call);
+    return result;
+  });
+  writeStatus('a.mp4', 'video');
+  await scanAndAutosave(app);
+  await reconcileRun;
+  expect(galleryCalls.slice(-2)).toEqual(['gallery.add', 'gallery.list']);
+  expect(shown(app.library).map((media) => media.source)).toEqual(['messaging']);
+});
+
+test('a delete spares a file that was moved to another album in the Gallery', async () => {
+  const { app, phone, writeStatus } = await installAndroidApp({ autosave: true });
+  writeStatus('a.jpg', 'photo');
+  await scanAndAutosave(app);
+  const [{ id, fileUri }] = shown(app.library);
+  phone.galleryApp.move(fileUri, 'Pictures/Family/a.jpg');
+  expect(await app.library.remove([id])).toEqual({ removed: 0, alreadyGone: 1, failed: 0 });
+  expect(phone.galleryApp.paths()).toEqual(['Pictures/Family/a.jpg']);
+});
+
+test("a rename does not overwrite an earlier install's file of that name", async () => {
+  const { app, phone, writeStatus, readGallery } = await installAndroidApp({ autosave: true });
+  phone.galleryApp.put('Pictures/Amberkeep/trip.jpg', 'earlier install', { owned: false });
+  writeStatus('a.jpg', 'photo');
+  await scanAndAutosave(app);
+  expect((await app.library.rename(shown(app.library)[0].id, 'trip')).result).toBe('renamed');
+  expect(readGallery()).toEqual(['earlier install', 'photo']);
+});
 
 describe('when the user denies the system delete dialog', () => {
   async function saveOneStatus() {

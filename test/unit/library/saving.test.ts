@@ -161,6 +161,17 @@ describe('downloads', () => {
     expect(namesIn(library)).toEqual(['CAFE\u0301.JPG', 'café (2).jpg']);
   });
 
+  test.each([
+    [50 * 1024 ** 2 - 1, 'failed'],
+    [50 * 1024 ** 2, 'saved'],
+  ])('that would leave %d bytes free end as %s', async (spareBytes, expectedResult) => {
+    const { start, download, phone } = createHarness();
+    const library = await start();
+    const finishedDownload = await download('a.mp4', 'video');
+    phone.controls.setFreeBytes('video'.length + spareBytes);
+    expect((await library.saveDownload(finishedDownload)).result).toBe(expectedResult);
+  });
+
   test('keep their bytes when there is no room for the copy', async () => {
     const { start, download, phone, files } = createHarness();
     const library = await start();

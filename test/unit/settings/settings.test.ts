@@ -11,6 +11,20 @@ async function start(ports) {
 }
 const afterRestart = async (ports) => (await start(ports)).store.getState();
 
+test('a fresh install has the specified defaults', async () => {
+  expect(await afterRestart(createMemoryPhone().ports)).toMatchObject({
+    edition: 'standard',
+    autosave: false,
+    backgroundAutosave: false,
+    wifiOnly: false,
+    historyRetentionDays: 0,
+    layout: 'grid',
+    sort: 'date',
+    adsConsent: 'unset',
+    crashReports: false,
+  });
+});
+
 test('a change shows at once and outlives a restart', async () => {
   const { ports } = createMemoryPhone();
   const settings = await start(ports);
