@@ -37,6 +37,8 @@ export function createShell({ remote, events, system, pressBack }: PhoneLink): S
     languages: () => [...navigator.languages],
     readClipboard: () =>
       navigator.clipboard.readText().catch(() => Promise.reject(new PortError('unknown'))),
+    // A browser cannot detect a screen reader.
+    isScreenReaderEnabled: async () => false,
     keepAwake,
     vibrate,
     hideSplash,

@@ -29,7 +29,12 @@ export function createSystem(disk: Disk) {
   const foregroundChanges = createListeners<boolean>();
   const crashes = createListeners<CrashCode>();
   const back = createBackButton();
-  const state = { foreground: true, languages: ['en-US'], clipboard: '' };
+  const state = {
+    foreground: true,
+    languages: ['en-US'],
+    clipboard: '',
+    screenReaderEnabled: false,
+  };
   const seen: Seen = {
     shares: [],
     openedApps: [],
@@ -74,6 +79,7 @@ export function createSystem(disk: Disk) {
       subscribeToBack: back.subscribe,
       subscribeToCrashes: crashes.subscribe,
       languages: () => state.languages,
+      isScreenReaderEnabled: async () => state.screenReaderEnabled,
       readClipboard: async () => state.clipboard,
       keepAwake: (awake) => void (seen.keptAwake = awake),
       vibrate: (feel) => void seen.vibrations.push(feel),
@@ -99,6 +105,7 @@ export function createSystem(disk: Disk) {
       else installed.delete(packageName);
     },
     setLanguages: (tags: string[]) => void (state.languages = tags),
+    setScreenReaderEnabled: (enabled: boolean) => void (state.screenReaderEnabled = enabled),
     setClipboard: (text: string) => void (state.clipboard = text),
   };
 
