@@ -68,9 +68,9 @@ async function moveToMovies(albums: Albums, added: GalleryFile) {
   const isTaken = (name: string) => Boolean(new File(target.uri + encodeName(name)).size);
   file.rename(freeName(added.name, isTaken));
   if (await succeeds(() => file.move(target))) {
-    const moved = await albums.rowOf(file);
+    const moved = await albums.rowOf(file).catch(() => undefined);
     if (moved) return moved;
-    // A file with no row would show in no gallery.
+    // No query confirmed a row at the new path, and a file without a row appears in no gallery.
     await file.move(origin);
   }
   file.rename(added.name);

@@ -8,7 +8,8 @@ import { files } from '../files';
 import { addFile } from './add';
 import type { Albums } from './albums';
 
-const STAGING: PrivatePath = ['cache', 'renaming'];
+// Inside the directory that the library empties at each start, in case the process is killed.
+const STAGING: PrivatePath = ['cache', 'staging', 'renaming'];
 
 export async function removeFile(albums: Albums, uri: string): Promise<void> {
   const file = await albums.fileOf(uri);
@@ -23,9 +24,14 @@ export async function renameFile(albums: Albums, uri: string, name: string): Pro
   const file = await albums.fileOf(uri);
   const oldName = file.name;
   if (await succeeds(() => renameOnDisk(file, name))) {
-    const row = await albums.rowOf(file);
+    let row: GalleryFile | undefined;
+    try {
+      row = await albums.rowOf(file);
+    } finally {
+      // Unless a query confirms the new name, the row may still point at `oldName`.
+      if (!row) renameOnDisk(file, oldName);
+    }
     if (row) return row;
-    renameOnDisk(file, oldName);
   }
   return replaceWithCopy(albums, file, uri, name);
 }

@@ -1,8 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { Habits } from '../../fakes';
-import { createAndroidPorts, startAndroidPhone } from '../androidPhone';
+import { createAndroidPorts, startAndroidPhone, type AndroidPhone } from '../androidPhone';
 import { expectCode, galleryOnDisk, save } from '../phones';
+
+function failQueriesWhileFileExists(phone: AndroidPhone, path: string) {
+  Object.defineProperty(phone.habits, 'mediaStoreAnswers', {
+    get: () => !(path in galleryOnDisk(phone)),
+  });
+}
 
 describe('on a phone that behaves otherwise than expected', () => {
   it.each<[Partial<Habits>, string, number]>([
@@ -26,7 +32,7 @@ describe('on a phone that behaves otherwise than expected', () => {
     expect(renamed).toMatchObject({ name: 'trip.mp4', kind: 'video' });
     expect(await createAndroidPorts().gallery.list()).toEqual([renamed]);
     expect(galleryOnDisk(phone)).toEqual({ [`${root}/Amberkeep/trip.mp4`]: 'a.mp4' });
-    expect(await files.list(['cache'])).toEqual(['staged']);
+    expect(await files.list(['cache', 'staging'])).toEqual([]);
     expect(phone.controls.seen.deleteDialogs).toBe(dialogs);
   });
 
@@ -67,6 +73,23 @@ describe('on a phone that behaves otherwise than expected', () => {
       await expectCode(gallery.size(uri), 'unknown');
       await expectCode(gallery.remove(uri), 'unknown');
     }
+  });
+
+  it('restores the name when the query that confirms a rename fails', async () => {
+    const phone = startAndroidPhone({ rowOnMove: 'stays-behind' });
+    const { uri } = await save(phone, 'a.jpg');
+    failQueriesWhileFileExists(phone, 'Pictures/Amberkeep/b.jpg');
+
+    await expectCode(phone.ports.gallery.rename(uri, 'b.jpg'), 'unknown');
+    expect(galleryOnDisk(phone)).toEqual({ 'Pictures/Amberkeep/a.jpg': 'a.jpg' });
+  });
+
+  it('moves a video back when the query that confirms its move fails', async () => {
+    const phone = startAndroidPhone({ rowOnMove: 'stays-behind' });
+    failQueriesWhileFileExists(phone, 'Movies/Amberkeep/a.mp4');
+
+    await save(phone, 'a.mp4');
+    expect(galleryOnDisk(phone)).toEqual({ 'Pictures/Amberkeep/a.mp4': 'a.mp4' });
   });
 
   it('keeps files, rows and answers in step under any mix of habits', async () => {
