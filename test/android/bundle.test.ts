@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
 import { buildAndroidBundle } from './bundle';
+import {
+  BROWSER_ONLY_APIS,
+  UNREACHABLE_USAGES,
+  UNSUPPORTED_APIS,
+  findUsages,
+} from './unsupportedApis';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
 
@@ -25,4 +31,20 @@ it('holds no web renderer and no sample media', () => {
   const web = /node_modules\/(react-dom|react-native-web)\//;
   expect([...sources.keys()].filter((file) => web.test(file))).toEqual([]);
   expect(new Set(assetTypes)).toEqual(new Set(['ttf', 'png']));
+});
+
+it.each(Object.entries(UNSUPPORTED_APIS))('uses no unsupported %s', (kind, pattern) => {
+  // A library's file is reported by its package name, and one of the app's by its path.
+  const users = findUsages(sources, pattern).map(
+    (file) => /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(file)?.[1] ?? file,
+  );
+  const expected = UNREACHABLE_USAGES.filter(([usageKind]) => usageKind === kind).map(
+    ([, packageName]) => packageName,
+  );
+  expect(new Set(users)).toEqual(new Set(expected));
+});
+
+it("uses no browser-only API in the app's own files", () => {
+  const files = findUsages(sources, BROWSER_ONLY_APIS);
+  expect(files.filter((file) => ownFiles.includes(file))).toEqual([]);
 });
