@@ -1,6 +1,6 @@
 import type { LimitFunction } from 'p-limit';
 import type { Ports } from '@/ports';
-import { createBreather } from '@/utils/slices';
+import { createTimeSlicer } from '@/utils/slices';
 import { pageKey, pageNumbersIn, setAsidePrefix } from './format';
 import { createPages } from './pages';
 import type { Change, Collection, CollectionOptions, Database, Draft, Identified } from './types';
@@ -35,7 +35,7 @@ export function createCollection<T extends Identified>(
   }
 
   async function readPages(numbers: readonly number[]): Promise<void> {
-    const breathe = createBreather(ports.shell);
+    const yieldIfDue = createTimeSlicer(ports.shell);
     for (let start = 0; start < numbers.length; start += PAGES_READ_AT_ONCE) {
       const reads = numbers.slice(start, start + PAGES_READ_AT_ONCE).map((page) => ({
         page,
@@ -47,7 +47,7 @@ export function createCollection<T extends Identified>(
         unreadable.delete(page);
         if (text === undefined) unreadable.add(page);
         else if (!pages.accept(page, text)) hasNewerPage = true;
-        await breathe();
+        await yieldIfDue();
       }
     }
   }

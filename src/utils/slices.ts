@@ -1,27 +1,39 @@
 import type { ShellPort } from '@/ports';
 
-// Half a frame, which leaves room for the step that is running when the time is up.
-const SLICE_MS = 8;
+// Leaves a quarter of a 16 ms frame for rendering.
+const SLICE_BUDGET_MS = 12;
 
-type Foreground = Pick<ShellPort, 'isForeground' | 'subscribeToForeground'>;
+type ForegroundPort = Pick<ShellPort, 'isForeground' | 'subscribeToForeground'>;
+
+/** Also resolves when the app leaves the foreground, where the timer would not fire. */
+function yieldToEventLoop(shell: ForegroundPort): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resumeWork, 0);
+    const unsubscribe = shell.subscribeToForeground(resumeWork);
+    function resumeWork() {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+  });
+}
 
 /**
- * Gives a function to await between the steps of long work, so that the screen can draw.
- * Android stops timers in the background, so there the work runs on without them.
+ * Returns a function to await after each step of long work. It yields when another step of the same
+ * duration would exceed the budget. Android stops timers in the background, so it never yields there.
  */
-export function createBreather(shell: Foreground): () => Promise<void> {
+export function createTimeSlicer(shell: ForegroundPort): () => Promise<void> {
   let sliceStart = performance.now();
-  return async () => {
-    if (performance.now() - sliceStart < SLICE_MS || !shell.isForeground()) return;
-    await new Promise<void>((resolve) => {
-      const timer = setTimeout(proceed, 0);
-      const unsubscribe = shell.subscribeToForeground(proceed);
-      function proceed() {
-        clearTimeout(timer);
-        unsubscribe();
-        resolve();
-      }
-    });
+  let stepStart = sliceStart;
+  return async function yieldIfDue() {
+    const now = performance.now();
+    const stepMs = now - stepStart;
+    stepStart = now;
+    if (now - sliceStart + stepMs <= SLICE_BUDGET_MS || !shell.isForeground()) return;
+    await yieldToEventLoop(shell);
     sliceStart = performance.now();
+    stepStart = sliceStart;
   };
 }
+
+export { createTimeSlicer as createBreather };
