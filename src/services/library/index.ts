@@ -40,6 +40,11 @@ export function createLibraryService({ ports }: { ports: LibraryPorts }): Librar
     return queue(task);
   }
 
+  /** Re-indexes in slices after `change`, so that the next query does not block to do it. */
+  function reindexAfter<T>(change: Promise<T>): Promise<T> {
+    return change.finally(() => catalog.prepare(ports.shell));
+  }
+
   return {
     store,
     load,
@@ -50,11 +55,12 @@ export function createLibraryService({ ports }: { ports: LibraryPorts }): Librar
       await catalog.prepare(ports.shell);
     }, enqueue),
 
-    saveStatuses: (items, options) => load().then(() => saveStatuses(items, options)),
-    saveDownload: (download) => enqueue(() => saveDownload(context, download)).catch(failureOf),
-    rename: (id, typedName) => enqueue(() => rename(context, id, typedName)),
-    remove: (ids, onProgress) => remove(context, ids, onProgress),
-    setFavourite: (ids, favourite) => setFavourite(context, ids, favourite),
+    saveStatuses: (items, options) => reindexAfter(load().then(() => saveStatuses(items, options))),
+    saveDownload: (download) =>
+      reindexAfter(enqueue(() => saveDownload(context, download)).catch(failureOf)),
+    rename: (id, typedName) => reindexAfter(enqueue(() => rename(context, id, typedName))),
+    remove: (ids, onProgress) => reindexAfter(remove(context, ids, onProgress)),
+    setFavourite: (ids, favourite) => reindexAfter(setFavourite(context, ids, favourite)),
     pruneDeletes: (listedNames) => enqueue(() => ledger.pruneDeletes(listedNames)),
 
     isSaved: catalog.isSaved,

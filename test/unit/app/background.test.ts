@@ -90,3 +90,15 @@ test.each([
   await app.background.schedule();
   expect(phone.controls.seen.scheduledMinutes).toBe(expectedMinutes);
 });
+
+test('it sweeps the expired copies of shared files', async () => {
+  const { sharing } = await installWith({});
+  const { uri, name, bytes } = phone.addStatus();
+  await sharing.share([{ uri, name, size: bytes.length, kind: 'image', modifiedAt: 0 }]);
+  const listCopies = () => phone.ports.files.list(['cache', 'outgoing']);
+  expect(await listCopies()).toHaveLength(1);
+
+  clock.jump(DAY_MS);
+  await runWithNoScreen();
+  expect(await listCopies()).toEqual([]);
+});

@@ -58,6 +58,15 @@ test("a rename does not overwrite an earlier install's file of that name", async
   expect(readGallery()).toEqual(['earlier install', 'photo']);
 });
 
+test("a grown status is saved when its short copy's row has outlived the file", async () => {
+  const { app, phone, writeStatus } = await installAndroidApp({ autosave: true });
+  writeStatus('a.jpg', 'comp');
+  await scanAndAutosave(app);
+  fs.rmSync(path.join(phone.dir, 'Pictures/Amberkeep/a.jpg'));
+  writeStatus('a.jpg', 'complete');
+  expect(await app.statuses.save(getScannedItems(app))).toMatchObject({ saved: 1, failures: [] });
+});
+
 describe('when the user denies the system delete dialog', () => {
   async function saveOneStatus() {
     const habits = { ownFilesWritable: false, userConfirmsDelete: false };

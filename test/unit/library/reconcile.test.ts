@@ -103,3 +103,14 @@ test('with every record lost, the Library is rebuilt from the files', async () =
   expect(shown(await start())).toEqual(shown(library));
   expect(namesIn(library)).toEqual(phone.galleryNames());
 });
+
+test.each([
+  [`${'aB3'.repeat(10)}f0.jpg`, 'messaging'],
+  [`${'a'.repeat(31)}.jpg`, 'web'],
+  [`${'a'.repeat(33)}.jpg`, 'web'],
+  [`${'g'.repeat(32)}.jpg`, 'web'],
+])('%s is adopted with the source %s', async (name, expectedSource) => {
+  const { phone, start } = createHarness();
+  phone.addToGallery({ name });
+  expect(shown(await start())).toMatchObject([{ source: expectedSource }]);
+});

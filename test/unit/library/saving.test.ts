@@ -112,6 +112,19 @@ describe('statuses', () => {
     expect(phone.gallery()).toEqual([]);
   });
 
+  test('whose staged copy is truncated never reach the gallery', async () => {
+    const { start, status, phone } = createHarness();
+    const item = status({ bytes: 'complete' });
+    const truncatedSource = status({ bytes: 'comp' });
+    const library = await start((call, proceed, [, stagedPath]) =>
+      call === 'files.copyIn'
+        ? phone.ports.files.copyIn(truncatedSource.uri, stagedPath)
+        : proceed(),
+    );
+    expect(await save(library, [item])).toEqual(['still-writing']);
+    expect(phone.gallery()).toEqual([]);
+  });
+
   test('stop at the first that does not fit', async () => {
     const { start, status, calls } = createHarness();
     const items = ['ten bytes.', 'ten bytes!', '1'].map((bytes) => status({ bytes }));

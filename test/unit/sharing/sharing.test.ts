@@ -118,3 +118,11 @@ it('knows which editions are installed, and opens only those', async () => {
   expect(await sharing.openEdition('business')).toBe(true);
   expect(phone.controls.seen.openedApps).toEqual(['com.whatsapp.w4b']);
 });
+
+it('sweeps expired copies before a new share', async () => {
+  const { sharing, status, clock, outbox } = setUp();
+  await sharing.share([status('a.jpg')]);
+  clock.jump(HOUR_MS);
+  await sharing.share([status('b.jpg')]);
+  expect(await outbox()).toHaveLength(1);
+});

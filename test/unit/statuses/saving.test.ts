@@ -95,3 +95,24 @@ it('replaces a short copy whose source grew while the app was closed', async () 
   await rig.settle();
   expect(rig.galleryBytes()).toEqual([whole]);
 });
+
+it('cancels a queued repair when its folder is forgotten', async () => {
+  const rig = await createRig();
+  const video = rig.phone.addStatus({ kind: 'video' });
+  await rig.grant();
+  await rig.statuses.save(rig.shown());
+  rig.grow(video);
+  rig.clock.jump(HOUR_MS);
+  await rig.restart();
+  await rig.statuses.scan();
+
+  // The repair is queued behind the library's load, which starts by listing the keys.
+  const { keyValue } = rig.phone.ports;
+  const listKeys = keyValue.keys;
+  vi.spyOn(keyValue, 'keys').mockImplementationOnce(async () => {
+    await rig.statuses.forget(rig.chosen().folders[0]);
+    return listKeys();
+  });
+  await rig.statuses.keepUp();
+  expect(rig.galleryBytes()).toEqual([video.bytes]);
+});

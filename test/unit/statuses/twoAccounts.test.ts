@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { MINUTE_MS } from '@/constants/limits';
 import { BUSINESS_FOLDER, STANDARD_FOLDER } from '../../support/phone';
 import { createRig, type Rig } from './rig';
@@ -47,4 +47,13 @@ it('reports a manual save of the truncated file as a duplicate', async () => {
   rig.phone.addStatus({ name: 'a.mp4', folder: BUSINESS_FOLDER, bytes: 'comp' });
   await rig.statuses.scan();
   expect(await rig.statuses.save(rig.shown())).toEqual({ saved: 0, duplicates: 1, failures: [] });
+});
+
+it('does not compare the truncated file again on a rescan', async () => {
+  const rig = await grantTwoAccounts();
+  await addAndAutosave(rig, STANDARD_FOLDER, 'complete');
+  await addAndAutosave(rig, BUSINESS_FOLDER, 'comp');
+  const copyIn = vi.spyOn(rig.phone.ports.files, 'copyIn');
+  await rig.settle();
+  expect(copyIn).not.toHaveBeenCalled();
 });
