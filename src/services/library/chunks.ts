@@ -1,16 +1,16 @@
 import type { ShellPort } from '@/ports';
-import { createBreather } from '@/utils/slices';
+import { createTimeSlicer } from '@/utils/slices';
 
-/** Works through a long list, letting the screen draw between one chunk and the next. */
+/** Calls `processChunk` on `chunkSize` items at a time, yielding to the UI between chunks. */
 export async function inChunks<T>(
   shell: ShellPort,
   items: readonly T[],
-  size: number,
-  work: (chunk: T[]) => Promise<unknown> | void,
+  chunkSize: number,
+  processChunk: (chunk: T[]) => Promise<unknown> | void,
 ): Promise<void> {
-  const breathe = createBreather(shell);
-  for (let start = 0; start < items.length; start += size) {
-    await work(items.slice(start, start + size));
-    await breathe();
+  const yieldIfDue = createTimeSlicer(shell);
+  for (let start = 0; start < items.length; start += chunkSize) {
+    await processChunk(items.slice(start, start + chunkSize));
+    await yieldIfDue();
   }
 }

@@ -5,7 +5,7 @@ import { newestFirst, type FolderListing } from '@/models/statusList';
 import { errorCodeOf } from '@/ports';
 import type { StatusesStore } from '@/stores/statuses';
 import { coalesceCalls } from '@/utils/coalesce';
-import { createBreather } from '@/utils/slices';
+import { createTimeSlicer } from '@/utils/slices';
 import { createScanEntry, refreshScanEntry, type ScanEntry } from './scanEntry';
 import type { StatusDependencies } from './types';
 
@@ -37,8 +37,7 @@ export function createScanner({ ports, settings }: StatusDependencies, store: St
     store.setState(({ listings }) => ({ listings: { ...listings, [folderUri]: listing } }));
   }
 
-  async function refreshEntries(entries: ScanEntry[]) {
-    const yieldIfDue = createBreather(ports.shell);
+  async function refreshEntries(entries: ScanEntry[], yieldIfDue: () => Promise<void>) {
     const showsProgress = entries.filter(({ readAt }) => readAt === 0).length > PROGRESS_STEP;
     for (const [index, entry] of entries.entries()) {
       if (showsProgress && index % PROGRESS_STEP === 0) {
@@ -60,11 +59,14 @@ export function createScanner({ ports, settings }: StatusDependencies, store: St
         : { access: 'failed', items: getListing(folderUri)?.items ?? [] };
     }
 
+    const yieldIfDue = createTimeSlicer(ports.shell);
     const cached = scansByFolderUri.get(folderUri)?.entriesByUri;
     const entries = uris.flatMap(
       (uri) => cached?.get(uri) ?? createScanEntry(uri, folderUri) ?? [],
     );
-    await refreshEntries(entries.filter((entry) => entry.needsRead));
+    const staleEntries = entries.filter((entry) => entry.needsRead);
+    await yieldIfDue();
+    await refreshEntries(staleEntries, yieldIfDue);
     scansByFolderUri.set(folderUri, {
       entriesByUri: new Map(entries.map((entry) => [entry.file.uri, entry])),
       childCount: uris.length,

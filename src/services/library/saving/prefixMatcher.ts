@@ -2,7 +2,7 @@ import { KIB } from '@/constants/limits';
 import { isPresent, type SavedMedia } from '@/models/savedMedia';
 import type { StatusItem } from '@/models/status';
 import type { PrivatePath } from '@/ports';
-import { createBreather } from '@/utils/slices';
+import { createTimeSlicer } from '@/utils/slices';
 import type { LibraryPorts, Records } from '../context';
 import { withStagingPath } from './staging';
 
@@ -18,7 +18,7 @@ async function isPrefixPair(
     (await files.size(firstPath)) ?? 0,
     (await files.size(secondPath)) ?? 0,
   );
-  const yieldIfDue = createBreather(shell);
+  const yieldIfDue = createTimeSlicer(shell);
   for (let offset = 0; offset < byteCount; offset += CHUNK_BYTES) {
     const length = Math.min(CHUNK_BYTES, byteCount - offset);
     const firstChunk = await files.read(firstPath, offset, length);

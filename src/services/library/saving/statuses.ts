@@ -3,7 +3,7 @@ import type { SaveFailure, SaveOutcome } from '@/models/library';
 import { isPresent, originHashOf } from '@/models/savedMedia';
 import type { StatusItem } from '@/models/status';
 import { errorCodeOf, type PrivatePath } from '@/ports';
-import { createBreather } from '@/utils/slices';
+import { createTimeSlicer } from '@/utils/slices';
 import type { LibraryContext } from '../context';
 import type { SaveOptions } from '../types';
 import { addToLibrary, savedCopies } from './addition';
@@ -117,7 +117,7 @@ export function createStatusSaver(context: LibraryContext) {
     const batch: Batch = { ...options };
     const eligibleItems = items.filter((item) => isEligible(item, batch));
     const outcomes: SaveOutcome[] = [];
-    const yieldIfDue = createBreather(ports.shell);
+    const yieldIfDue = createTimeSlicer(ports.shell);
     for (const [index, item] of eligibleItems.entries()) {
       const outcome = await enqueue(() => saveStatus(item, batch)).catch(failureOf);
       if (outcome) outcomes.push(outcome);
