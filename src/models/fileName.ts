@@ -10,6 +10,17 @@ export const FORBIDDEN_CHARACTER = /[/\\:*?"<>|]/;
 /** Also line separators, and the direction overrides that can disguise an extension. */
 export const CONTROL_CHARACTER = /[\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069]/;
 
+// Invisible characters that text copied from a chat or a web page carries.
+const FORMAT_MARKS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202c\u2060\u2066-\u2069\ufeff]/g;
+// Joiners and variation selectors change how text is drawn, so a name keeps them.
+const SHAPING_MARKS = /\u200c|\u200d|\ufe0e|\ufe0f/g;
+const CURLY_APOSTROPHES = /[\u2018\u2019]/g;
+const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
+const PERSIAN_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
+const DEVANAGARI_DIGITS = '०१२३४५६७८९';
+const NATIVE_DIGITS = ARABIC_DIGITS + PERSIAN_DIGITS + DEVANAGARI_DIGITS;
+const NATIVE_DIGIT_PATTERN = new RegExp(`[${NATIVE_DIGITS}]`, 'g');
+
 const NON_ASCII = /[^ -~]/;
 const JOINS_THE_PREVIOUS = /^[\p{M}\u200c\u200d\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/u;
 const FLAG_HALVES_AT_END = /[\u{1f1e6}-\u{1f1ff}]*$/u;
@@ -21,11 +32,15 @@ export function utf8Length(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
-/** The same text for names that differ only in case or Unicode form. */
+/** Equal for names that differ only in case, Unicode form, invisible marks or keyboard variants. */
 export function foldName(name: string): string {
   if (isAscii(name)) return name.toLowerCase();
-  // Going through upper case joins ß with ss. The replacements undo what lower case then adds.
+  // Upper-casing maps ß to ss. The last two replacements undo the side effects of lower-casing.
   return name
+    .replace(FORMAT_MARKS, '')
+    .replace(SHAPING_MARKS, '')
+    .replace(CURLY_APOSTROPHES, "'")
+    .replace(NATIVE_DIGIT_PATTERN, (digit) => String(NATIVE_DIGITS.indexOf(digit) % 10))
     .normalize('NFKC')
     .toLowerCase()
     .toUpperCase()
@@ -68,8 +83,8 @@ export function freeName(name: string, isTaken: (foldedName: string) => boolean)
   return candidate;
 }
 
-function problemOf(stem: string, extension: string): NameProblem | null {
-  if (stem === '') return 'empty';
+function findNameProblem(stem: string, extension: string): NameProblem | null {
+  if (foldName(stem).trim() === '') return 'empty';
   if (FORBIDDEN_CHARACTER.test(stem)) return 'forbidden-character';
   if (CONTROL_CHARACTER.test(stem)) return 'control-character';
   if (stem.startsWith('.')) return 'leading-dot';
@@ -87,9 +102,9 @@ export interface CheckedName {
 /** What renaming a file to the typed text would give, before any clash. */
 export function checkRename(typed: string, currentName: string): CheckedName {
   const { extension } = splitName(currentName);
-  const text = typed.normalize('NFC').trim();
+  const text = typed.replace(FORMAT_MARKS, '').normalize('NFC').trim();
   const typedType = mediaTypeOfName(text);
   const endsInOwnType = typedType !== null && typedType === mediaTypeOfName(currentName);
   const stem = endsInOwnType ? splitName(text).stem.trimEnd() : text;
-  return { name: stem + extension, problem: problemOf(stem, extension) };
+  return { name: stem + extension, problem: findNameProblem(stem, extension) };
 }
