@@ -1,6 +1,10 @@
 import { COLUMN_COUNTS, type Settings } from './settings';
 
 export const MAX_MOUNTED_TILES = 80;
+/** Off-screen rows kept for reuse. With none, a slow scroll mounts new views for every row. */
+export const POOLED_ROW_COUNT = 1;
+// One at each edge of the drawn range.
+const PARTIAL_ROW_COUNT = 2;
 
 // The chosen column count holds up to about this width. Wider grids gain columns.
 const PHONE_WIDTH = 440;
@@ -20,14 +24,15 @@ export interface GridShape {
 }
 
 /** Fits square tiles to a viewport without ever mounting more than `MAX_MOUNTED_TILES`. */
-export function gridShape(width: number, height: number, chosen: number): GridShape {
-  // Two more rows show in part, one at each edge.
-  const spareHeight = (columns: number) =>
-    (Math.floor(MAX_MOUNTED_TILES / columns) - 2) * (width / columns) - height;
+export function computeGridShape(width: number, height: number, chosen: number): GridShape {
+  const getSpareHeight = (columns: number) =>
+    (Math.floor(MAX_MOUNTED_TILES / columns) - PARTIAL_ROW_COUNT - POOLED_ROW_COUNT) *
+      (width / columns) -
+    height;
 
   let columns = Math.max(chosen, Math.round((chosen * width) / PHONE_WIDTH));
-  while (columns > chosen && spareHeight(columns) < width / columns) columns--;
-  return { columns, overscan: Math.max(0, Math.min(spareHeight(columns), height)) / 2 };
+  while (columns > chosen && getSpareHeight(columns) < width / columns) columns--;
+  return { columns, overscan: Math.max(0, Math.min(getSpareHeight(columns), height)) / 2 };
 }
 
 /** With `timeOf`, the items must be in time order, either way; each day then starts a row. */

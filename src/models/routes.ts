@@ -5,7 +5,7 @@ import type { LibraryQuery } from './library';
 export type TabRoutes = {
   Statuses: undefined;
   Link: undefined;
-  Library: Pick<LibraryQuery, 'tab' | 'search' | 'favouritesOnly'> | undefined;
+  Library: { largestFirst: true } | undefined;
   Settings: undefined;
 };
 

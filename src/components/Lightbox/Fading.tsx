@@ -3,8 +3,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { FadingControls } from '@/hooks/media';
 
-// Not quite zero: TalkBack passes over a view that is fully transparent.
-const FADED = 0.004;
+// Above zero, because Switch Access and Voice Access skip a fully transparent view.
+const FADED_OPACITY = 0.004;
 
 interface FadingProps {
   controls: FadingControls;
@@ -13,23 +13,22 @@ interface FadingProps {
 }
 
 /**
- * Faded controls stay in place, and work for a screen reader, a keyboard and a mouse.
- * A finger cannot know what it is about to hit, so its touch only brings them back.
+ * Faded `children` stay operable by accessibility services and keyboards. A touch on them only
+ * shows the controls, so that an invisible button is never pressed by accident.
  */
-export function Fading({ controls: { shown, wake }, style, children }: FadingProps) {
-  const fade = useAnimatedStyle(() => ({ opacity: withTiming(shown ? 1 : FADED) }));
+export function Fading({ controls: { visible, show }, style, children }: FadingProps) {
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(visible ? 1 : FADED_OPACITY) }));
   return (
     <Animated.View
       testID="viewer-controls"
       onStartShouldSetResponderCapture={() => {
-        wake();
-        return !shown;
+        show();
+        return !visible;
       }}
-      // Stops the click that would follow the touch.
+      // Cancels the click event that would follow the touch.
       onResponderRelease={(event) => event.preventDefault()}
-      onTouchMove={wake}
-      onFocus={wake}
-      style={[style, fade]}
+      onFocus={show}
+      style={[style, fadeStyle]}
     >
       {children}
     </Animated.View>

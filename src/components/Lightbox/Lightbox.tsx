@@ -8,14 +8,19 @@ import { Stage } from './Stage';
 import { styles } from './styles';
 import type { LightboxProps } from './types';
 
-/** A whole screen, dark in either theme. It closes itself when no item is left. */
+/** A full-screen viewer, dark in both themes. It calls `onClose` when `items` becomes empty. */
 export function Lightbox<T>(props: LightboxProps<T>) {
-  const { item, ...cursor } = useCursor(props.items, props.keyOf, props.initialKey);
+  const { item, removedKey, ...cursor } = useCursor(props.items, props.getKey, props.initialKey);
   const isEmpty = item === undefined;
 
-  const close = useEffectEvent(() => props.onClose());
+  const reportRemoval = useEffectEvent(() => props.onCurrentItemRemoved?.());
   useEffect(() => {
-    if (isEmpty) close();
+    if (removedKey !== null) reportRemoval();
+  }, [removedKey]);
+
+  const closeViewer = useEffectEvent(() => props.onClose());
+  useEffect(() => {
+    if (isEmpty) closeViewer();
   }, [isEmpty]);
 
   return (

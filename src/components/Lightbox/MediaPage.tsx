@@ -1,11 +1,12 @@
-import { Image } from 'expo-image';
+import { Image, type ImageLoadEventData } from 'expo-image';
 import { VideoView } from 'expo-video';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { EmptyState } from '@/components/EmptyState';
-import { usePicture, type Playback, type Size } from '@/hooks/media';
+import { useAnnouncement } from '@/hooks/accessibility';
+import { useImageProps, type Playback, type Size } from '@/hooks/media';
 import type { MediaFile } from '@/models/media';
 import { styles } from './styles';
 import { Zoomable } from './Zoomable';
@@ -14,7 +15,7 @@ interface MediaPageProps {
   file: MediaFile;
   frame: Size;
   transient?: boolean;
-  /** Null for the pages on either side, where a video is only its first frame. */
+  /** Null for the adjacent pages, which show a video as a still frame. */
   playback: Playback | null;
   zoomed: boolean;
   onZoom(zoomed: boolean): void;
@@ -23,43 +24,50 @@ interface MediaPageProps {
 
 export function MediaPage({ file, frame, transient, playback, ...zoom }: MediaPageProps) {
   const { t } = useTranslation();
-  const picture = usePicture(file, transient);
-  const [aspect, setAspect] = useState<number | null>(null);
-  const video = file.kind === 'video' ? playback : null;
-  const failed = file.kind === 'video' ? video?.failed : picture.failed;
+  const { imageProps, onError, failed: imageFailed } = useImageProps(file, transient);
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
+  const isVideo = file.kind === 'video';
+  const failed = isVideo ? playback?.failed : imageFailed;
+  const failureTitle = t(`media.undecodable.${file.kind}`);
+  useAnnouncement(failed && playback ? failureTitle : null);
+
+  // Only the first load counts: a resize reloads the image, and its rounded size could resize again.
+  function handleLoad({ source }: ImageLoadEventData) {
+    setAspectRatio((previous) => previous ?? source.width / source.height);
+  }
 
   return (
     <Zoomable {...zoom} enabled={playback !== null && !failed}>
       {failed ? (
-        <View role="alert" style={frame}>
-          <EmptyState
-            drawing="broken"
-            title={t(`media.undecodable.${file.kind}`)}
-            text={t('media.undecodable.why')}
-          />
+        <View role="alert" style={[frame, styles.failure]}>
+          <EmptyState drawing="broken" title={failureTitle} text={t('media.undecodable.why')} />
         </View>
       ) : (
         <View
           accessible
           role="img"
           aria-label={file.name}
-          style={aspect ? fitContainer(aspect, frame) : frame}
+          style={[styles.media, aspectRatio ? fitContainer(aspectRatio, frame) : frame]}
         >
-          {!picture.failed && (
+          {!imageFailed && (
             <Image
-              {...picture.image}
-              accessibilityLabel=""
+              {...imageProps}
               loading="eager"
-              // In a box of its own shape, `fill` differs only in decoding all the detail that is safe.
-              contentFit={zoom.zoomed && aspect ? 'fill' : 'contain'}
-              onLoad={({ source }) => setAspect(source.width / source.height)}
+              contentFit="contain"
+              onLoad={handleLoad}
+              onError={onError}
               style={styles.fill}
             />
           )}
-          {video && (
-            // Only a texture can be moved and scaled with its page.
+          {zoom.zoomed && !isVideo && (
+            // `contain` decodes at screen size and `fill` at full size. Android does not decode
+            // again when `contentFit` changes, so the full size needs its own view.
+            <Image {...imageProps} cachePolicy="none" contentFit="fill" style={styles.fill} />
+          )}
+          {isVideo && playback && (
+            // A SurfaceView would not follow the page's translation and scale.
             <VideoView
-              player={video.player}
+              player={playback.player}
               surfaceType="textureView"
               contentFit="contain"
               nativeControls={false}

@@ -1,81 +1,89 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { SPACE } from '@/constants/theme';
 import { useDirection } from '@/hooks/language';
-import { useMeasuredSize, usePaging, type Playback } from '@/hooks/media';
+import { useDismissGesture, useMeasuredSize, usePaging, type Playback } from '@/hooks/media';
 import type { MediaFile } from '@/models/media';
 import { MediaPage } from './MediaPage';
 import { styles } from './styles';
 
 interface SlideProps {
-  place: number;
+  pageOffset: number;
   position: SharedValue<number>;
   stride: number;
-  current: boolean;
+  isCurrent: boolean;
   children: ReactNode;
 }
 
-function Slide({ place, position, stride, current, children }: SlideProps) {
-  const shift = useAnimatedStyle(() => ({
-    transform: [{ translateX: (place - position.get()) * stride }],
+function Slide({ pageOffset, position, stride, isCurrent, children }: SlideProps) {
+  const translation = useAnimatedStyle(() => ({
+    transform: [{ translateX: (pageOffset - position.get()) * stride }],
   }));
   return (
-    <Animated.View aria-hidden={!current} style={[styles.fill, shift]}>
+    <Animated.View aria-hidden={!isCurrent} style={[styles.fill, translation]}>
       {children}
     </Animated.View>
   );
 }
 
 interface PagerProps {
-  /** The current page, at side 0, and its neighbours. */
-  pages: { side: number; key: string; file: MediaFile }[];
-  turns: number;
+  /** The previous, current and next page, with a `step` of -1, 0 and 1. */
+  pages: { step: number; key: string; file: MediaFile }[];
+  pageOffset: number;
   playback: Playback;
   transient?: boolean;
-  onTurn(by: number): void;
+  onPageChange(step: number): void;
   onTap(): void;
+  onDismiss(): void;
+  /** Drawn over the pages. A swipe that starts on them still reaches the pager. */
+  children: ReactNode;
 }
 
-// The zoom library's own gallery copies its whole list to the UI thread, and pages while zoomed.
-export function Pager({ pages, turns, playback, transient, onTurn, onTap }: PagerProps) {
+// The zoom library's Gallery copies its whole list to the UI thread, and pages while zoomed.
+export function Pager(props: PagerProps) {
+  const { pages, pageOffset, playback, transient, onPageChange, onTap, onDismiss } = props;
   const [size, onLayout] = useMeasuredSize();
   const [zoomedKey, setZoomedKey] = useState<string | null>(null);
-  const zoomed = pages.some(({ side, key }) => side === 0 && key === zoomedKey);
+  const zoomed = pages.some(({ step, key }) => step === 0 && key === zoomedKey);
   const stride = ((size?.width ?? 0) + SPACE.md) * (useDirection() === 'rtl' ? -1 : 1);
-  const { position, swipe } = usePaging({
-    turns,
+  const dismissal = useDismissGesture(!zoomed, onDismiss);
+  const paging = usePaging({
+    pageOffset,
     stride,
-    hasPrevious: pages.some(({ side }) => side < 0),
-    hasNext: pages.some(({ side }) => side > 0),
+    hasPrevious: pages.some(({ step }) => step < 0),
+    hasNext: pages.some(({ step }) => step > 0),
     enabled: !zoomed,
-    onTurn,
+    onPageChange,
   });
 
   return (
-    <GestureDetector gesture={swipe}>
+    <GestureDetector gesture={Gesture.Race(paging.gesture, dismissal.gesture)}>
       <View collapsable={false} onLayout={onLayout} style={styles.pager}>
-        {size &&
-          pages.map(({ side, key, file }) => (
-            <Slide
-              key={key}
-              place={turns + side}
-              position={position}
-              stride={stride}
-              current={side === 0}
-            >
-              <MediaPage
-                file={file}
-                frame={size}
-                transient={transient}
-                playback={side === 0 ? playback : null}
-                zoomed={side === 0 && zoomed}
-                onZoom={(isZoomed) => setZoomedKey(isZoomed ? key : null)}
-                onTap={onTap}
-              />
-            </Slide>
-          ))}
+        <Animated.View style={[styles.fill, dismissal.style]}>
+          {size &&
+            pages.map(({ step, key, file }) => (
+              <Slide
+                key={key}
+                pageOffset={pageOffset + step}
+                position={paging.position}
+                stride={stride}
+                isCurrent={step === 0}
+              >
+                <MediaPage
+                  file={file}
+                  frame={size}
+                  transient={transient}
+                  playback={step === 0 ? playback : null}
+                  zoomed={step === 0 && zoomed}
+                  onZoom={(isZoomed) => setZoomedKey(isZoomed ? key : null)}
+                  onTap={onTap}
+                />
+              </Slide>
+            ))}
+        </Animated.View>
+        {props.children}
       </View>
     </GestureDetector>
   );

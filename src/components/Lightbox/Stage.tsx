@@ -1,9 +1,11 @@
+import { useEventListener } from 'expo';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { useInfoSheet } from '@/components/MediaInfo';
+import { MediaName } from '@/components/MediaName';
 import { useFadingControls, usePlayback } from '@/hooks/media';
 import { Fading } from './Fading';
 import { Pager } from './Pager';
@@ -14,45 +16,54 @@ import { VideoControls } from './VideoControls';
 interface StageProps<T> extends LightboxProps<T> {
   item: T;
   index: number;
-  turns: number;
-  turn(by: number): void;
+  pageOffset: number;
+  moveCursor(step: number): void;
 }
 
 export function Stage<T>(props: StageProps<T>) {
-  const { items, item, index, turns, turn, keyOf, fileOf } = props;
+  const { items, item, index, pageOffset, moveCursor, getKey, getFile, getDetails, onClose } =
+    props;
   const { t } = useTranslation();
   const showInfo = useInfoSheet();
-  const file = fileOf(item);
+  const file = getFile(item);
   const playback = usePlayback(file);
   const isVideo = file.kind === 'video';
   const controls = useFadingControls(isVideo && !playback.playing);
+  const positionText = t('media.position', { place: index + 1, total: items.length });
 
-  const pages = [-1, 0, 1].flatMap((side) => {
-    const shown = items[index + side];
-    return shown === undefined ? [] : [{ side, key: keyOf(shown), file: fileOf(shown) }];
+  useEventListener(playback.player, 'playingChange', ({ isPlaying }) => {
+    if (!isPlaying) controls.show();
+  });
+
+  const pages = [-1, 0, 1].flatMap((step) => {
+    const pageItem = items[index + step];
+    if (pageItem === undefined) return [];
+    const pageFile = getFile(pageItem);
+    // The size is part of the key, so that a file that changes on disk is loaded again.
+    return [{ step, key: `${pageFile.size}:${getKey(pageItem)}`, file: pageFile }];
   });
 
   return (
     <>
       <Fading controls={controls} style={[styles.bar, styles.topBar]}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.titleRow}>
-          <IconButton icon="arrow-back" label={t('common.back')} onPress={props.onClose} />
-          <View accessible aria-live="polite" style={styles.title}>
-            <Label role="heading" variant="smallStrong" numberOfLines={1} ellipsizeMode="middle">
-              {file.name}
-            </Label>
-            {items.length > 1 && (
-              <Label variant="caption">
-                {t('media.position', { place: index + 1, total: items.length })}
-              </Label>
-            )}
+          <IconButton icon="arrow-back" label={t('common.back')} onPress={onClose} />
+          <View
+            accessible
+            role="group"
+            aria-live="polite"
+            aria-label={`${positionText}, ${file.name}`}
+            style={styles.title}
+          >
+            <MediaName role="heading">{file.name}</MediaName>
+            {items.length > 1 && <Label variant="caption">{positionText}</Label>}
           </View>
           {props.renderTools?.(item)}
           <IconButton
             icon="information-circle-outline"
             label={t('common.info')}
             onPress={() =>
-              showInfo({ file, durationMs: playback.durationMs, source: props.sourceOf?.(item) })
+              showInfo(getDetails?.(item) ?? { file, durationMs: playback.durationMs })
             }
           />
         </SafeAreaView>
@@ -60,27 +71,38 @@ export function Stage<T>(props: StageProps<T>) {
 
       <Pager
         pages={pages}
-        turns={turns}
+        pageOffset={pageOffset}
         playback={playback}
         transient={props.transient}
-        onTurn={turn}
+        onPageChange={moveCursor}
         onTap={controls.toggle}
-      />
-
-      {index > 0 && (
-        <Fading controls={controls} style={[styles.step, styles.previous]}>
-          <IconButton icon="chevron-back" label={t('media.previous')} onPress={() => turn(-1)} />
-        </Fading>
-      )}
-      {index < items.length - 1 && (
-        <Fading controls={controls} style={[styles.step, styles.next]}>
-          <IconButton icon="chevron-forward" label={t('media.next')} onPress={() => turn(1)} />
-        </Fading>
-      )}
+        onDismiss={onClose}
+      >
+        {index > 0 && (
+          <Fading controls={controls} style={[styles.step, styles.previous]}>
+            <IconButton
+              icon="chevron-back"
+              label={t('media.previous')}
+              onPress={() => moveCursor(-1)}
+            />
+          </Fading>
+        )}
+        {index < items.length - 1 && (
+          <Fading controls={controls} style={[styles.step, styles.next]}>
+            <IconButton
+              icon="chevron-forward"
+              label={t('media.next')}
+              onPress={() => moveCursor(1)}
+            />
+          </Fading>
+        )}
+      </Pager>
 
       <Fading controls={controls} style={[styles.bar, styles.bottomBar]}>
         <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.column}>
-          {isVideo && !playback.failed && <VideoControls key={file.uri} playback={playback} />}
+          {isVideo && !playback.failed && (
+            <VideoControls key={file.uri} playback={playback} visible={controls.visible} />
+          )}
           <View role="toolbar" aria-label={t('media.actions')} style={styles.actions}>
             {props.renderActions(item)}
           </View>

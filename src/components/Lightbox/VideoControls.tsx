@@ -1,17 +1,24 @@
 import Slider from '@react-native-community/slider';
+import { useEventListener } from 'expo';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
+import { SECOND_MS } from '@/constants/limits';
+import { LEFT_TO_RIGHT } from '@/constants/theme';
 import { useFormats } from '@/hooks/language';
-import { usePlaybackPosition, type Playback } from '@/hooks/media';
+import type { Playback } from '@/hooks/media';
 import { useLook } from '@/hooks/theme';
 import { styles } from './styles';
 
-// A video runs from left to right in every language.
-const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
+interface VideoControlsProps {
+  playback: Playback;
+  visible: boolean;
+}
 
-export function VideoControls({ playback }: { playback: Playback }) {
+/** A video's timeline runs from left to right in every language. */
+export function VideoControls({ playback, visible }: VideoControlsProps) {
   const { playing, muted } = playback;
   const { t } = useTranslation();
   return (
@@ -21,7 +28,7 @@ export function VideoControls({ playback }: { playback: Playback }) {
         label={t(playing ? 'media.pause' : 'media.play')}
         onPress={playback.togglePlaying}
       />
-      <Scrubber playback={playback} />
+      <Scrubber playback={playback} visible={visible} />
       <IconButton
         icon={muted ? 'volume-mute-outline' : 'volume-high-outline'}
         label={t(muted ? 'media.unmute' : 'media.mute')}
@@ -31,11 +38,16 @@ export function VideoControls({ playback }: { playback: Playback }) {
   );
 }
 
-function Scrubber({ playback: { player, durationMs, seek } }: { playback: Playback }) {
+function Scrubber({ playback, visible }: VideoControlsProps) {
+  const { player, durationMs } = playback;
   const { t } = useTranslation();
   const { colors } = useLook();
   const formats = useFormats();
-  const positionMs = usePlaybackPosition(player);
+  // From the event, because on Android reading `player.currentTime` blocks on the main thread.
+  const [positionMs, setPositionMs] = useState(0);
+  useEventListener(player, 'timeUpdate', ({ currentTime }) =>
+    setPositionMs(currentTime * SECOND_MS),
+  );
   const fraction = durationMs > 0 ? Math.min(1, positionMs / durationMs) : 0;
 
   return (
@@ -44,16 +56,19 @@ function Scrubber({ playback: { player, durationMs, seek } }: { playback: Playba
         {formats.duration(positionMs)}
       </Label>
       <Slider
-        aria-label={t('media.scrubber')}
+        // The native slider ignores aria-label.
+        accessibilityLabel={t('media.scrubber')}
         aria-valuenow={Math.round(fraction * 100)}
-        aria-valuetext={formats.duration(positionMs)}
         value={fraction}
         disabled={durationMs === 0}
-        onValueChange={(value) => seek(value * durationMs)}
+        onSlidingStart={playback.startScrubbing}
+        onValueChange={(value) => playback.seekTo(value * durationMs)}
+        onSlidingComplete={playback.stopScrubbing}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.inkSoft}
         thumbTintColor={colors.accent}
-        style={styles.slider}
+        // The native slider handles a touch even when a JavaScript responder has captured it.
+        style={[styles.slider, !visible && styles.untouchable]}
       />
       <Label variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.time}>
         {formats.duration(durationMs)}

@@ -8,7 +8,11 @@ export const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: OVER_MEDIA.stage },
   pager: { flex: 1, overflow: 'hidden' },
   fill: { ...StyleSheet.absoluteFill },
-  video: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
+  // The native video view ignores its own pointerEvents, and would dispatch each touch twice.
+  media: { pointerEvents: 'box-only' },
+  video: { position: 'absolute', width: '100%', height: '100%' },
+  // Keeps the message clear of the Previous and Next buttons.
+  failure: { paddingHorizontal: SPACE.xl },
 
   bar: { position: 'absolute', zIndex: 1, width: '100%', backgroundColor: BAR_GROUND },
   topBar: { top: 0 },
@@ -39,6 +43,14 @@ export const styles = StyleSheet.create({
   next: { end: SPACE.sm },
 
   transport: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingTop: SPACE.xs },
-  slider: { flex: 1, minWidth: 0, height: TOUCH_TARGET, marginHorizontal: SPACE.xs },
+  // As a row, the wrapper stretches the native slider to the full touch target height.
+  slider: {
+    flex: 1,
+    flexDirection: 'row',
+    minWidth: 0,
+    height: TOUCH_TARGET,
+    marginHorizontal: SPACE.xs,
+  },
+  untouchable: { pointerEvents: 'none' },
   time: { fontVariant: ['tabular-nums'] },
 });

@@ -9,12 +9,13 @@ import {
 } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { TileProps } from '@/components/MediaTile';
 import { useColumnGesture, useGridScroll, useMeasuredSize, type Selection } from '@/hooks/media';
 import { useDockClearance } from '@/hooks/overlay';
 import { useSetting } from '@/hooks/settings';
 import { useLook } from '@/hooks/theme';
-import { gridRows, gridShape, type GridRow } from '@/models/grid';
+import { gridRows, computeGridShape, POOLED_ROW_COUNT, type GridRow } from '@/models/grid';
 import type { Settings } from '@/models/settings';
 import { SIDE_PADDING, styles } from './styles';
 import { TileRow } from './TileRow';
@@ -34,34 +35,48 @@ interface MediaGridProps<T> {
   timeOf?(item: T): number;
   /** A change scrolls back to the top. */
   scrollKey?: unknown;
-  /** Extra room at the end, for a bar that is taller than the tab bar. */
-  endRoom?: number;
+  /** For an action bar that is taller than the tab bar. */
+  extraBottomPadding?: number;
+  /** Scrolls with the grid, above the first row. */
+  header?: ReactElement | null;
   empty?: ReactElement | null;
   refreshing?: boolean;
   onRefresh?(): void;
 }
 
 export function MediaGrid<T>(props: MediaGridProps<T>) {
-  const { items, Tile, selection, onOpen, layout = 'grid', timeOf, endRoom = 0, onRefresh } = props;
+  const {
+    items,
+    Tile,
+    selection,
+    onOpen,
+    layout = 'grid',
+    timeOf,
+    extraBottomPadding = 0,
+    onRefresh,
+  } = props;
   const { colors } = useLook();
   const clearance = useDockClearance();
+  // An edge-to-edge window is not resized for the keyboard.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const paddingBottom = Math.max(clearance + extraBottomPadding, keyboardHeight);
   const chosenColumns = useSetting('columns');
   const [size, onLayout] = useMeasuredSize();
   const { gesture, pinching } = useColumnGesture(layout === 'grid');
 
   const { columns, overscan } =
     size && layout === 'grid'
-      ? gridShape(size.width - 2 * SIDE_PADDING, size.height, chosenColumns)
+      ? computeGridShape(size.width - 2 * SIDE_PADDING, size.height, chosenColumns)
       : ONE_COLUMN;
   const rows = useMemo(() => gridRows(items, columns, timeOf), [items, columns, timeOf]);
   const [list, onScroll] = useGridScroll(rows, columns, props.scrollKey);
 
-  // `onOpen` changes with the list, which must not redraw every tile.
+  // `onOpen` changes with the list, which must not re-render every tile.
   const latestOnOpen = useRef(onOpen);
   useLayoutEffect(() => {
     latestOnOpen.current = onOpen;
   });
-  const open = useCallback((item: T) => latestOnOpen.current(item), []);
+  const openItem = useCallback((item: T) => latestOnOpen.current(item), []);
 
   const renderRow = ({ item: row }: { item: GridRow }) => (
     <TileRow
@@ -71,7 +86,7 @@ export function MediaGrid<T>(props: MediaGridProps<T>) {
       Tile={Tile}
       layout={layout}
       selection={selection}
-      onOpen={open}
+      onOpen={openItem}
     />
   );
 
@@ -85,17 +100,20 @@ export function MediaGrid<T>(props: MediaGridProps<T>) {
             data={rows}
             renderItem={renderRow}
             drawDistance={overscan}
-            maxItemsInRecyclePool={0}
+            maxItemsInRecyclePool={POOLED_ROW_COUNT}
             maintainVisibleContentPosition={UNANCHORED}
             onScroll={onScroll}
             scrollEnabled={!pinching}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
+            ListHeaderComponent={props.header}
             ListEmptyComponent={props.empty}
-            contentContainerStyle={[styles.content, { paddingBottom: clearance + endRoom }]}
+            contentContainerStyle={[styles.content, { paddingBottom }]}
             refreshControl={
               onRefresh && (
                 <RefreshControl
+                  // SwipeRefreshLayout would intercept a vertical pinch at the top of the list.
+                  enabled={!pinching}
                   refreshing={!!props.refreshing}
                   onRefresh={onRefresh}
                   colors={[colors.accentInk]}

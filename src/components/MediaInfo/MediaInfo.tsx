@@ -1,25 +1,36 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '@/components/Label';
+import { MediaName } from '@/components/MediaName';
 import { Thumbnail } from '@/components/Thumbnail';
 import { GALLERY_FOLDERS } from '@/constants/sources';
 import { useFormats } from '@/hooks/language';
 import { usePixelSize, useSourceName } from '@/hooks/media';
 import { useDialogs } from '@/hooks/overlay';
 import type { MediaFile, Source } from '@/models/media';
+import { fileOf, type SavedMedia } from '@/models/savedMedia';
 import { useStyleSheet } from './styles';
 
-export interface InfoFacts {
+export interface MediaDetails {
   file: MediaFile;
   durationMs?: number;
   /** Only a saved file has one. */
   source?: Source;
 }
 
-function Fact({ name, value }: { name: string; value: string }) {
+export function getSavedDetails(media: SavedMedia): MediaDetails {
+  const { durationMs, source, fileModifiedAt, createdAt } = media;
+  return {
+    file: { ...fileOf(media), modifiedAt: fileModifiedAt ?? createdAt },
+    durationMs,
+    source,
+  };
+}
+
+function DetailRow({ name, value }: { name: string; value: string }) {
   const styles = useStyleSheet();
   return (
-    <View accessible role="listitem" style={styles.fact}>
+    <View accessible role="listitem" style={styles.row}>
       <Label variant="small" tone="inkSoft">
         {name}
       </Label>
@@ -28,15 +39,15 @@ function Fact({ name, value }: { name: string; value: string }) {
   );
 }
 
-function MediaInfo({ file, durationMs, source }: InfoFacts) {
+function MediaInfo({ file, durationMs, source }: MediaDetails) {
   const { t } = useTranslation();
   const styles = useStyleSheet();
   const formats = useFormats();
   const sourceName = useSourceName();
-  const pixels = usePixelSize(file.uri, !source);
+  const pixels = usePixelSize(file, !source);
   const dimensions =
     typeof pixels === 'object'
-      ? t('media.info.pixels', { width: `${pixels.width}`, height: `${pixels.height}` })
+      ? formats.formatDimensions(pixels.width, pixels.height)
       : t(pixels === 'loading' ? 'common.loading' : 'media.info.unknown');
 
   return (
@@ -46,31 +57,31 @@ function MediaInfo({ file, durationMs, source }: InfoFacts) {
           <Thumbnail file={file} transient={!source} />
         </View>
         <View style={styles.name}>
-          <Label selectable variant="smallStrong">
+          <MediaName selectable numberOfLines={0}>
             {file.name}
-          </Label>
+          </MediaName>
           <Label variant="small" tone="inkSoft">
             {t(`media.kind.${file.kind}`)}
           </Label>
         </View>
       </View>
       <View role="list">
-        <Fact name={t('media.info.size')} value={formats.bytes(file.size)} />
-        <Fact name={t('media.info.dimensions')} value={dimensions} />
+        <DetailRow name={t('media.info.size')} value={formats.bytes(file.size)} />
+        <DetailRow name={t('media.info.dimensions')} value={dimensions} />
         {durationMs ? (
-          <Fact name={t('media.info.duration')} value={formats.duration(durationMs)} />
+          <DetailRow name={t('media.info.duration')} value={formats.duration(durationMs)} />
         ) : null}
-        <Fact name={t('media.info.modified')} value={formats.dateTime(file.modifiedAt)} />
-        {source && <Fact name={t('media.info.source')} value={sourceName(source)} />}
-        {source && <Fact name={t('media.info.folder')} value={GALLERY_FOLDERS[file.kind]} />}
+        <DetailRow name={t('media.info.modified')} value={formats.dateTime(file.modifiedAt)} />
+        {source && <DetailRow name={t('media.info.source')} value={sourceName(source)} />}
+        {source && <DetailRow name={t('media.info.folder')} value={GALLERY_FOLDERS[file.kind]} />}
       </View>
     </View>
   );
 }
 
-export function useInfoSheet(): (facts: InfoFacts) => void {
+export function useInfoSheet(): (details: MediaDetails) => void {
   const { t } = useTranslation();
   const dialogs = useDialogs();
-  return (facts) =>
-    void dialogs.sheet({ title: t('common.info'), content: () => <MediaInfo {...facts} /> });
+  return (details) =>
+    void dialogs.sheet({ title: t('common.info'), content: () => <MediaInfo {...details} /> });
 }

@@ -5,8 +5,8 @@ export const useStyleSheet = themedStyles((colors) => ({
   info: { gap: SPACE.md, paddingHorizontal: 12 },
   subject: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   picture: { width: 56, height: 56, overflow: 'hidden', borderRadius: RADIUS.md },
-  name: { flex: 1 },
-  fact: {
+  name: { flex: 1, alignItems: 'flex-start' },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -5,6 +5,8 @@ import { SquareBody } from './SquareBody';
 import { TileControl } from './TileControl';
 import type { TileFacts, TileProps } from './types';
 
+const HEXADECIMAL_NAME = /^[0-9a-f]{32}\b/i;
+
 export function MediaTile<T>({
   item,
   layout,
@@ -14,14 +16,18 @@ export function MediaTile<T>({
 }: TileProps<T> & TileFacts) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const spoken = [
-    facts.file.name,
+  const { name } = facts.file;
+  const details = [
     t(`media.kind.${facts.file.kind}`),
     facts.durationMs && formats.duration(facts.durationMs),
     facts.caption,
+    layout === 'list' && formats.bytes(facts.file.size),
+    layout === 'list' && formats.date(facts.file.modifiedAt),
     facts.saved && t('media.isSaved'),
     facts.favourite && t('media.isFavourite'),
-  ];
+  ].filter(Boolean);
+  // TalkBack would spell out 32 characters before saying anything useful.
+  const labelParts = HEXADECIMAL_NAME.test(name) ? [...details, name] : [name, ...details];
 
   return (
     <TileControl
@@ -29,7 +35,7 @@ export function MediaTile<T>({
       layout={layout}
       selection={selection}
       onOpen={onOpen}
-      label={spoken.filter(Boolean).join(', ')}
+      label={labelParts.join(', ')}
     >
       {layout === 'grid' ? <SquareBody {...facts} /> : <RowBody {...facts} />}
     </TileControl>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
+import { MediaName } from '@/components/MediaName';
 import { useFormats } from '@/hooks/language';
 import { SquareBody } from './SquareBody';
 import { useStyleSheet } from './styles';
@@ -21,9 +22,7 @@ export function RowBody({ file, transient, saved, favourite, durationMs }: TileF
         <SquareBody file={file} transient={transient} saved={saved} />
       </View>
       <View style={styles.rowText}>
-        <Label variant="smallStrong" numberOfLines={1} ellipsizeMode="middle">
-          {file.name}
-        </Label>
+        <MediaName>{file.name}</MediaName>
         <Label variant="caption" tone="inkSoft">
           {details.filter(Boolean).join(' · ')}
         </Label>

@@ -48,6 +48,7 @@ export function TileControl<T>({
       style={square ? styles.square : styles.row}
     >
       {children}
+      {selected && square && <View style={styles.outlineGap} />}
       {selected && <View style={styles.outline} />}
       {selecting && (
         <View style={[styles.ring, square && styles.ringOverMedia, selected && styles.ringFilled]}>

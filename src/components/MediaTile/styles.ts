@@ -27,6 +27,13 @@ export const useStyleSheet = themedStyles((colors) => ({
   rowPicture: { width: 56, borderRadius: RADIUS.sm },
   rowText: { flex: 1, alignItems: 'flex-start', gap: 2 },
 
+  // Separates the amber outline from an amber photo.
+  outlineGap: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: RADIUS.md,
+    borderWidth: 6,
+    borderColor: colors.page,
+  },
   outline: {
     ...StyleSheet.absoluteFill,
     borderRadius: RADIUS.md,
@@ -39,7 +46,8 @@ export const useStyleSheet = themedStyles((colors) => ({
     top: INSET,
     start: INSET,
     borderColor: OVER_MEDIA.ink,
-    backgroundColor: OVER_MEDIA.veil,
+    // 30% opacity: a darker fill makes an unselected tile look selected.
+    backgroundColor: `${OVER_MEDIA.stage}4D`,
   },
   ringFilled: { borderColor: colors.accent, backgroundColor: colors.accent },
 

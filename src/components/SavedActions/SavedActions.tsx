@@ -5,27 +5,26 @@ import { useShareActions } from '@/hooks/sharing';
 import { fileOf, type SavedMedia } from '@/models/savedMedia';
 
 interface SavedActionsProps {
-  /** Asked only on a press, since a selection can be long. */
-  items(): readonly SavedMedia[];
+  /** Called only on a press, because a selection can be large. */
+  getItems(): readonly SavedMedia[];
   favourite: boolean;
   disabled?: boolean;
   onDone?(): void;
 }
 
 /** What can be done with saved files, in the selection bar and in the viewer. */
-export function SavedActions({ items, favourite, disabled, onDone }: SavedActionsProps) {
+export function SavedActions({ getItems, favourite, disabled, onDone }: SavedActionsProps) {
   const { t } = useTranslation();
   const { share, repost } = useShareActions();
   const setFavourite = useSetFavourite();
-  const remove = useDelete();
+  const deleteFiles = useDelete();
 
-  async function send(how: typeof share) {
-    if (await how(items().map(fileOf))) onDone?.();
+  async function sendFiles(send: typeof share) {
+    if (await send(getItems().map(fileOf))) onDone?.();
   }
 
-  function toggleFavourite() {
-    setFavourite(items(), !favourite);
-    onDone?.();
+  async function toggleFavourite() {
+    if (await setFavourite(getItems(), !favourite)) onDone?.();
   }
 
   return (
@@ -34,13 +33,13 @@ export function SavedActions({ items, favourite, disabled, onDone }: SavedAction
         icon="share-social-outline"
         label={t('common.share')}
         disabled={disabled}
-        onPress={() => send(share)}
+        onPress={() => sendFiles(share)}
       />
       <BarAction
-        icon="arrow-redo-outline"
+        icon="repeat-outline"
         label={t('media.repost')}
         disabled={disabled}
-        onPress={() => send(repost)}
+        onPress={() => sendFiles(repost)}
       />
       <BarAction
         icon={favourite ? 'heart' : 'heart-outline'}
@@ -55,7 +54,7 @@ export function SavedActions({ items, favourite, disabled, onDone }: SavedAction
         tone="danger"
         label={t('common.delete')}
         disabled={disabled}
-        onPress={() => remove(items())}
+        onPress={() => deleteFiles(getItems())}
       />
     </>
   );

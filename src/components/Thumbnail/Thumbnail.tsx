@@ -1,17 +1,26 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { usePicture } from '@/hooks/media';
+import { useImageProps } from '@/hooks/media';
 import type { MediaFile } from '@/models/media';
 import { useStyleSheet } from './styles';
 
 /** Fills its parent. A file that cannot be decoded gets a placeholder. */
 export function Thumbnail({ file, transient }: { file: MediaFile; transient?: boolean }) {
   const styles = useStyleSheet();
-  const { failed, image } = usePicture(file, transient);
+  const { failed, imageKey, imageProps, onError } = useImageProps(file, transient);
 
-  if (!failed)
-    return <Image {...image} accessibilityLabel="" autoplay={false} style={styles.fill} />;
+  if (!failed) {
+    return (
+      <Image
+        key={imageKey}
+        {...imageProps}
+        autoplay={false}
+        onError={onError}
+        style={styles.fill}
+      />
+    );
+  }
   return (
     <View testID="no-thumbnail" style={[styles.fill, styles.placeholder]}>
       <Icon

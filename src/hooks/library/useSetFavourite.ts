@@ -4,14 +4,21 @@ import { useToast } from '@/hooks/overlay';
 import type { SavedMedia } from '@/models/savedMedia';
 import { idOf } from './useLibraryItems';
 
-export function useSetFavourite(): (items: readonly SavedMedia[], favourite: boolean) => void {
+/** The returned function shows the result, and resolves to true if the change was stored. */
+export function useSetFavourite() {
   const { t } = useTranslation();
   const { library } = useApp();
   const toast = useToast();
 
-  return (items, favourite) => {
-    library
-      .setFavourite(items.map(idOf), favourite)
-      .catch(() => toast.show({ text: t('library.favouriteFailed'), tone: 'bad' }));
+  return async (items: readonly SavedMedia[], favourite: boolean): Promise<boolean> => {
+    try {
+      await library.setFavourite(items.map(idOf), favourite);
+    } catch {
+      toast.show({ text: t('library.favouriteFailed'), tone: 'bad' });
+      return false;
+    }
+    const text = t(favourite ? 'library.favouriteAdded' : 'library.favouriteRemoved');
+    toast.show({ text, tone: 'good' });
+    return true;
   };
 }

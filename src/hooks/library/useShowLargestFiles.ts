@@ -1,15 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useChangeSettings } from '@/hooks/settings';
-import { NO_FILTER } from './useLibraryQuery';
+import type { TabRoutes } from '@/models/routes';
 
-/** Goes to the whole library, largest first, as the list that shows each size. */
+/** Opens the unfiltered Library as a list sorted by size. */
 export function useShowLargestFiles(): () => void {
   const navigation = useNavigation();
-  const changeSettings = useChangeSettings();
   return () => {
-    changeSettings({ sort: 'size', sortDescending: true, layout: 'list' });
-    navigation.dispatch(
-      StackActions.popTo('Tabs', { screen: 'Library', params: { ...NO_FILTER } }),
-    );
+    const params: TabRoutes['Library'] = { largestFirst: true };
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Library', params }));
   };
 }

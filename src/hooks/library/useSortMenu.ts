@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '@/hooks/overlay';
-import { useChangeSettings, useSetting } from '@/hooks/settings';
+import type { ViewOptions } from './useLibraryQuery';
 
 const ORDERS = [
   { name: 'newest', sort: 'date', descending: true },
@@ -11,19 +11,19 @@ const ORDERS = [
   { name: 'smallest', sort: 'size', descending: false },
 ] as const;
 
-export function useSortMenu(): () => Promise<void> {
+export function useSortMenu(
+  { sort, sortDescending }: ViewOptions,
+  onChange: (change: Partial<ViewOptions>) => void,
+): () => Promise<void> {
   const { t } = useTranslation();
   const dialogs = useDialogs();
-  const changeSettings = useChangeSettings();
-  const sort = useSetting('sort');
-  const descending = useSetting('sortDescending');
 
   return async () => {
     const order = await dialogs.choose({
       title: t('library.sort'),
       choices: ORDERS.map((value) => ({ value, label: t(`library.order.${value.name}`) })),
-      selected: ORDERS.find((value) => value.sort === sort && value.descending === descending),
+      selected: ORDERS.find((value) => value.sort === sort && value.descending === sortDescending),
     });
-    if (order) changeSettings({ sort: order.sort, sortDescending: order.descending });
+    if (order) onChange({ sort: order.sort, sortDescending: order.descending });
   };
 }

@@ -1,21 +1,27 @@
 import { useState } from 'react';
 
-/** A place in a changing list. It follows its item; when that goes, a neighbour takes over. */
-export function useCursor<T>(items: readonly T[], keyOf: (item: T) => string, initialKey: string) {
-  // `turns` counts the pages turned, which a change to the list leaves alone.
-  const [place, setPlace] = useState({ key: initialKey, index: 0, turns: 0 });
+/** Tracks one item of a changing list by key, and moves to a neighbour when it is removed. */
+export function useCursor<T>(items: readonly T[], getKey: (item: T) => string, initialKey: string) {
+  const [cursor, setCursor] = useState({ key: initialKey, index: 0 });
+  // Pages moved since opening. Unlike `index`, it is unaffected by changes to `items`.
+  const [pageOffset, setPageOffset] = useState(0);
+  const [removedKey, setRemovedKey] = useState<string | null>(null);
 
-  const holdsKey = (item: T | undefined) => item !== undefined && keyOf(item) === place.key;
-  const found = holdsKey(items[place.index]) ? place.index : items.findIndex(holdsKey);
-  const index = found >= 0 ? found : Math.min(place.index, items.length - 1);
+  const hasCursorKey = (item: T | undefined) => item !== undefined && getKey(item) === cursor.key;
+  const foundIndex = hasCursorKey(items[cursor.index])
+    ? cursor.index
+    : items.findIndex(hasCursorKey);
+  const index = foundIndex >= 0 ? foundIndex : Math.min(cursor.index, items.length - 1);
   const item = items[index];
-  if (item !== undefined && found !== place.index) setPlace({ ...place, key: keyOf(item), index });
+  if (foundIndex < 0 && removedKey !== cursor.key) setRemovedKey(cursor.key);
+  if (item !== undefined && foundIndex !== cursor.index) setCursor({ key: getKey(item), index });
 
-  function turn(by: number) {
-    const next = items[index + by];
-    if (next !== undefined)
-      setPlace({ key: keyOf(next), index: index + by, turns: place.turns + by });
+  function moveCursor(step: number) {
+    const target = items[index + step];
+    if (target !== undefined) setCursor({ key: getKey(target), index: index + step });
+    // Also without a `target`, because a swipe has already moved the pager by `step`.
+    setPageOffset(pageOffset + step);
   }
 
-  return { item, index, turns: place.turns, turn };
+  return { item, index, pageOffset, removedKey, moveCursor };
 }

@@ -3,25 +3,27 @@ import { useStore } from 'zustand';
 import { SECOND_MS } from '@/constants/limits';
 import { useApp } from '@/hooks/app';
 
-const IDLE_MS = 3 * SECOND_MS;
+const IDLE_TIMEOUT_MS = 3 * SECOND_MS;
 
 export type FadingControls = ReturnType<typeof useFadingControls>;
 
-/** Controls that fade when left alone, though not while `held` or under a dialog. */
-export function useFadingControls(held: boolean) {
+/** Controls that fade when idle, except while `pinned`, under a dialog or with a screen reader. */
+export function useFadingControls(pinned: boolean) {
   const { chrome, ports } = useApp();
-  const covered = useStore(chrome, (state) => state.overlays.length > 0);
-  // A new object, even an equal one, starts the wait again.
-  const [showing, setShowing] = useState({ shown: true });
+  const hasOverlay = useStore(chrome, (state) => state.overlays.length > 0);
+  // An object, so that every `show` call restarts the timeout.
+  const [state, setState] = useState({ visible: true });
 
   useEffect(() => {
-    if (!showing.shown || held || covered) return;
-    return ports.clock.after(IDLE_MS, () => setShowing({ shown: false }));
-  }, [showing, held, covered, ports]);
+    if (!state.visible || pinned || hasOverlay) return;
+    return ports.clock.after(IDLE_TIMEOUT_MS, async () => {
+      if (!(await ports.shell.isScreenReaderEnabled())) setState({ visible: false });
+    });
+  }, [state, pinned, hasOverlay, ports]);
 
   return {
-    shown: showing.shown,
-    wake: () => setShowing({ shown: true }),
-    toggle: () => setShowing(({ shown }) => ({ shown: !shown })),
+    visible: state.visible,
+    show: () => setState({ visible: true }),
+    toggle: () => setState(({ visible }) => ({ visible: !visible })),
   };
 }

@@ -3,46 +3,49 @@ import { Gesture } from 'react-native-gesture-handler';
 import { clamp, Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
-const DRAG_SLOP = 12;
-// In pages: how far the first and last can be pulled, and how far a drag must carry to turn one.
-const END_GIVE = 0.08;
-const TURNING_POINT = 0.35;
-const COASTING_SECONDS = 0.2;
+const PAGE_ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
+const ACTIVATION_DISTANCE = 12;
+const OVERSCROLL_PAGES = 0.08;
+const THRESHOLD_PAGES = 0.35;
+const VELOCITY_PROJECTION_SECONDS = 0.2;
 
 interface PagingOptions {
-  turns: number;
-  /** From one page to the next; negative from right to left. */
+  pageOffset: number;
+  /** The distance from one page to the next; negative in a right-to-left layout. */
   stride: number;
   hasPrevious: boolean;
   hasNext: boolean;
   enabled: boolean;
-  onTurn(by: number): void;
+  onPageChange(step: number): void;
 }
 
-/** The swipe between pages, and the position in pages that it leads to. */
-export function usePaging({ turns, stride, hasPrevious, hasNext, enabled, onTurn }: PagingOptions) {
-  const position = useSharedValue(turns);
-  useEffect(() => position.set(withTiming(turns, SLIDE)), [position, turns]);
+/** The horizontal swipe, and the animated `position` in pages. */
+export function usePaging(options: PagingOptions) {
+  const { pageOffset, stride, hasPrevious, hasNext, enabled, onPageChange } = options;
+  const position = useSharedValue(pageOffset);
+  useEffect(() => position.set(withTiming(pageOffset, PAGE_ANIMATION)), [position, pageOffset]);
 
-  const lowest = turns - (hasPrevious ? 1 : END_GIVE);
-  const highest = turns + (hasNext ? 1 : END_GIVE);
+  const minPosition = pageOffset - (hasPrevious ? 1 : OVERSCROLL_PAGES);
+  const maxPosition = pageOffset + (hasNext ? 1 : OVERSCROLL_PAGES);
 
-  const swipe = Gesture.Pan()
+  const gesture = Gesture.Pan()
     .enabled(enabled)
     .maxPointers(1)
-    .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onChange(({ changeX }) => {
       'worklet';
-      position.set(clamp(position.get() - changeX / stride, lowest, highest));
+      position.set(clamp(position.get() - changeX / stride, minPosition, maxPosition));
     })
     .onEnd(({ translationX, velocityX }, completed) => {
       'worklet';
-      const carried = completed ? -(translationX + velocityX * COASTING_SECONDS) / stride : 0;
-      if (carried > TURNING_POINT && hasNext) scheduleOnRN(onTurn, 1);
-      else if (carried < -TURNING_POINT && hasPrevious) scheduleOnRN(onTurn, -1);
-      else position.set(withTiming(turns, SLIDE));
+      const projectedPages = -(translationX + velocityX * VELOCITY_PROJECTION_SECONDS) / stride;
+      let step = 0;
+      if (completed && hasNext && projectedPages > THRESHOLD_PAGES) step = 1;
+      if (completed && hasPrevious && projectedPages < -THRESHOLD_PAGES) step = -1;
+      // Started on the UI thread, so the page keeps moving while JavaScript creates a player.
+      position.set(withTiming(pageOffset + step, PAGE_ANIMATION));
+      if (step !== 0) scheduleOnRN(onPageChange, step);
     });
 
-  return { position, swipe };
+  return { position, gesture };
 }

@@ -3,23 +3,31 @@ import { View } from 'react-native';
 import { Chips } from '@/components/Chips';
 import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
-import { useSortMenu, type LibraryFilter } from '@/hooks/library';
+import { Label } from '@/components/Label';
+import { useSortMenu, type LibraryFilter, type ViewOptions } from '@/hooks/library';
 import { useSourceName } from '@/hooks/media';
-import { useChangeSettings, useSetting } from '@/hooks/settings';
 import { LIBRARY_TABS } from '@/models/library';
 import { styles } from './styles';
 
 interface FiltersProps {
   filter: LibraryFilter;
-  onChange(change: Partial<LibraryFilter>): void;
+  options: ViewOptions;
+  resultCount: number;
+  onFilterChange(change: Partial<LibraryFilter>): void;
+  onOptionsChange(change: Partial<ViewOptions>): void;
 }
 
-export function Filters({ filter: { tab, search, favouritesOnly }, onChange }: FiltersProps) {
+export function Filters({
+  filter: { tab, search, favouritesOnly },
+  options,
+  resultCount,
+  onFilterChange,
+  onOptionsChange,
+}: FiltersProps) {
   const { t } = useTranslation();
   const sourceName = useSourceName();
-  const openSortMenu = useSortMenu();
-  const changeSettings = useChangeSettings();
-  const otherLayout = useSetting('layout') === 'grid' ? 'list' : 'grid';
+  const openSortMenu = useSortMenu(options, onOptionsChange);
+  const otherLayout = options.layout === 'grid' ? 'list' : 'grid';
 
   const tabs = LIBRARY_TABS.map((value) => ({
     value,
@@ -42,20 +50,20 @@ export function Filters({ filter: { tab, search, favouritesOnly }, onChange }: F
             autoCapitalize="none"
             autoCorrect={false}
             value={search}
-            onChangeText={(text) => onChange({ search: text })}
+            onChangeText={(text) => onFilterChange({ search: text })}
           />
         </View>
         <IconButton
           icon={favouritesOnly ? 'heart' : 'heart-outline'}
           label={t('library.favouritesOnly')}
           checked={favouritesOnly}
-          onPress={() => onChange({ favouritesOnly: !favouritesOnly })}
+          onPress={() => onFilterChange({ favouritesOnly: !favouritesOnly })}
         />
         <IconButton icon="swap-vertical-outline" label={t('library.sort')} onPress={openSortMenu} />
         <IconButton
           icon={`${otherLayout}-outline`}
           label={t(`library.showAs.${otherLayout}`)}
-          onPress={() => changeSettings({ layout: otherLayout })}
+          onPress={() => onOptionsChange({ layout: otherLayout })}
         />
       </View>
       <Chips
@@ -64,8 +72,18 @@ export function Filters({ filter: { tab, search, favouritesOnly }, onChange }: F
         label={t('library.tabs')}
         options={tabs}
         value={tab}
-        onChange={(chosen) => onChange({ tab: chosen })}
+        onChange={(chosen) => onFilterChange({ tab: chosen })}
       />
+      {search.trim() !== '' && (
+        <Label
+          accessibilityLiveRegion="polite"
+          variant="caption"
+          tone="inkSoft"
+          style={styles.resultCount}
+        >
+          {t('storage.files', { count: resultCount })}
+        </Label>
+      )}
     </>
   );
 }

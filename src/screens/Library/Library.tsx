@@ -1,22 +1,21 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { EXTRAS_HEIGHT } from '@/components/ActionBar';
 import { IconButton } from '@/components/IconButton';
 import { MediaGrid } from '@/components/MediaGrid';
 import { MediaTile, type TileProps } from '@/components/MediaTile';
 import { Screen, TopBar } from '@/components/Screen';
 import { SelectionHeader } from '@/components/SelectionHeader';
-import { idOf, useLibraryItems, useLibraryQuery } from '@/hooks/library';
+import { idOf, useLibraryItems, useLibraryQuery, type LibraryScreenProps } from '@/hooks/library';
 import { useIsSelecting, useMultiSelect } from '@/hooks/media';
-import { useSetting } from '@/hooks/settings';
-import type { TabRoutes } from '@/models/routes';
 import { fileOf, type SavedMedia } from '@/models/savedMedia';
 import { Filters } from './Filters';
 import { NothingHere } from './NothingHere';
 import { SelectionActions } from './SelectionActions';
 
-const savedAt = (media: SavedMedia) => media.createdAt;
+const getSaveTime = (media: SavedMedia) => media.createdAt;
 
 function SavedTile(tile: TileProps<SavedMedia>) {
   const { item } = tile;
@@ -30,14 +29,19 @@ function SavedTile(tile: TileProps<SavedMedia>) {
   );
 }
 
-export function LibraryScreen({ route }: BottomTabScreenProps<TabRoutes, 'Library'>) {
+export function LibraryScreen(props: LibraryScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const layout = useSetting('layout');
-  const { filter, changeFilter, query } = useLibraryQuery(route.params);
+  const { filter, changeFilter, options, changeOptions, query } = useLibraryQuery(props);
   const { loaded, items } = useLibraryItems(query);
   const selection = useMultiSelect(items, idOf);
   const selecting = useIsSelecting(selection);
+
+  // The search field keeps focus, so its keyboard would cover the viewer or the action bar.
+  useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
+  useEffect(() => {
+    if (selecting) Keyboard.dismiss();
+  }, [selecting]);
 
   return (
     <Screen>
@@ -59,15 +63,21 @@ export function LibraryScreen({ route }: BottomTabScreenProps<TabRoutes, 'Librar
           />
         </TopBar>
       )}
-      <Filters filter={filter} onChange={changeFilter} />
+      <Filters
+        filter={filter}
+        options={options}
+        resultCount={items.length}
+        onFilterChange={changeFilter}
+        onOptionsChange={changeOptions}
+      />
       <MediaGrid
         items={items}
         Tile={SavedTile}
-        layout={layout}
-        timeOf={query.sort === 'date' ? savedAt : undefined}
+        layout={options.layout}
+        timeOf={query.sort === 'date' ? getSaveTime : undefined}
         selection={selection}
         scrollKey={query}
-        endRoom={selecting ? EXTRAS_HEIGHT : 0}
+        extraBottomPadding={selecting ? EXTRAS_HEIGHT : 0}
         onOpen={({ id }) => navigation.navigate('LibraryPreview', { id, query })}
         empty={<NothingHere loaded={loaded} filter={query} onChange={changeFilter} />}
       />

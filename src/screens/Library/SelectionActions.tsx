@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
-import { useInfoSheet } from '@/components/MediaInfo';
+import { getSavedDetails, useInfoSheet } from '@/components/MediaInfo';
 import { SavedActions } from '@/components/SavedActions';
 import { useRename } from '@/hooks/library';
 import { useAllSelected, useOnlySelected, useSelectedCount, type Selection } from '@/hooks/media';
-import { fileOf, type SavedMedia } from '@/models/savedMedia';
+import type { SavedMedia } from '@/models/savedMedia';
 
 function SingleItemActions({ media, onDone }: { media: SavedMedia; onDone(): void }) {
   const { t } = useTranslation();
   const rename = useRename();
   const showInfo = useInfoSheet();
-  const { durationMs, source } = media;
 
   return (
     <>
@@ -27,7 +26,7 @@ function SingleItemActions({ media, onDone }: { media: SavedMedia; onDone(): voi
         variant="quiet"
         icon="information-circle-outline"
         label={t('common.info')}
-        onPress={() => showInfo({ file: fileOf(media), durationMs, source })}
+        onPress={() => showInfo(getSavedDetails(media))}
       />
     </>
   );
@@ -41,7 +40,7 @@ export function SelectionActions({ selection }: { selection: Selection<SavedMedi
   return (
     <ActionBar extras={only && <SingleItemActions media={only} onDone={selection.clear} />}>
       <SavedActions
-        items={selection.items}
+        getItems={selection.items}
         favourite={favourite}
         disabled={count === 0}
         onDone={selection.clear}

@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
     paddingBottom: SPACE.xs,
   },
   search: { flex: 1, marginEnd: SPACE.xs },
+  resultCount: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   loading: { flexGrow: 1 },
 });

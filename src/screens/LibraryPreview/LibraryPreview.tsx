@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { Lightbox } from '@/components/Lightbox';
+import { getSavedDetails } from '@/components/MediaInfo';
 import { SavedActions } from '@/components/SavedActions';
 import { idOf, usePreviewItems, useRename } from '@/hooks/library';
 import type { ScreenProps } from '@/models/routes';
@@ -16,9 +17,9 @@ export function LibraryPreviewScreen({ route, navigation }: ScreenProps<'Library
     <Lightbox
       items={items}
       initialKey={id}
-      keyOf={idOf}
-      fileOf={fileOf}
-      sourceOf={(media) => media.source}
+      getKey={idOf}
+      getFile={fileOf}
+      getDetails={getSavedDetails}
       onClose={navigation.goBack}
       renderTools={(media) => (
         <IconButton
@@ -28,7 +29,7 @@ export function LibraryPreviewScreen({ route, navigation }: ScreenProps<'Library
         />
       )}
       renderActions={(media) => (
-        <SavedActions items={() => [media]} favourite={!!media.favourite} />
+        <SavedActions getItems={() => [media]} favourite={!!media.favourite} />
       )}
     />
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile } from '@/components/IconTile';
 import { Label } from '@/components/Label';
+import { MediaName } from '@/components/MediaName';
 import { useFormats } from '@/hooks/language';
 import type { HistoryEntry } from '@/models/history';
 import { styles } from './styles';
@@ -20,9 +21,7 @@ export function HistoryRow({ entry: { displayName, result, at } }: { entry: Hist
     <View accessible testID="history-entry" style={styles.entry}>
       <IconTile {...MARKS[result]} />
       <View style={styles.entryText}>
-        <Label variant="smallStrong" numberOfLines={1} ellipsizeMode="middle">
-          {displayName}
-        </Label>
+        <MediaName>{displayName}</MediaName>
         <View style={styles.outcome}>
           <Label variant="captionStrong" tone={MARKS[result].tone}>
             {t(`storage.result.${result}`)}

@@ -3,11 +3,20 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Label } from '@/components/Label';
 import { SourceTotals, StorageSummary } from '@/components/StorageSummary';
-import { useShowLargestFiles } from '@/hooks/library';
+import { useLibraryTotals, useShowLargestFiles } from '@/hooks/library';
 
 export function Usage() {
   const { t } = useTranslation();
   const showLargestFiles = useShowLargestFiles();
+  const fileCount = useLibraryTotals().all.count;
+
+  if (fileCount === 0) {
+    return (
+      <Card>
+        <StorageSummary />
+      </Card>
+    );
+  }
   return (
     <>
       <Card>

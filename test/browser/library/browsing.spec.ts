@@ -50,6 +50,22 @@ test('search filters on each keystroke, ignoring case and Unicode form', async (
   await library.expectNames(['Caf\u00e9 Roma.jpg']);
 });
 
+test('search shows the result count', async ({ page, library }) => {
+  await library.openWithFiles(['car.jpg', 'cat.jpg', 'dog.jpg']);
+  await library.searchField.fill('ca');
+  await expect(page.getByText('2 files')).toBeVisible();
+});
+
+test('a list row has its size and date in its accessible name', async ({ library }) => {
+  await library.openWithFiles(['a.jpg'], { layout: 'list' });
+  await expect(library.getTile('a.jpg')).toHaveAccessibleName(/^a\.jpg, Photo, .+kB, .+ 20\d\d$/);
+});
+
+test('a hexadecimal file name comes last in the accessible name', async ({ app, library }) => {
+  await library.openWithFiles([STATUS_NAME]);
+  await expect(app.tiles).toHaveAccessibleName(`Photo, ${STATUS_NAME}`);
+});
+
 test('a search without matches quotes the text literally', async ({ page, library }) => {
   await library.openWithFiles(['cat.jpg']);
   const searchText = '<b>{{search}} $t(common.ok) $&';

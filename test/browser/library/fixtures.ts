@@ -32,7 +32,7 @@ function createLibraryDriver(app: AppDriver, page: Page, phone: TestPhone) {
       tiles
         .map((tile) => ({
           box: tile.parentElement.getBoundingClientRect(),
-          name: tile.ariaLabel.split(', ')[0],
+          name: tile.ariaLabel.split(', ').find((part) => /\.(jpg|mp4)$/.test(part)),
         }))
         .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
         .map((tile) => tile.name),

@@ -2,10 +2,11 @@ import type { Locator } from '@playwright/test';
 
 const STEP_COUNT = 12;
 
-/** Horizontal offsets in pixels from the centre of the target. */
+/** `startX` and `endX` are offsets in pixels from the centre of the target. */
 interface TouchPath {
   startX: number;
   endX: number;
+  distanceY?: number;
 }
 
 async function dispatchTouches(target: Locator, paths: TouchPath[]) {
@@ -13,10 +14,10 @@ async function dispatchTouches(target: Locator, paths: TouchPath[]) {
   const box = await target.boundingBox();
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (progress: number) =>
-    paths.map(({ startX, endX }, id) => ({
+    paths.map(({ startX, endX, distanceY = 0 }, id) => ({
       id,
       x: box.x + box.width / 2 + startX + (endX - startX) * progress,
-      y: box.y + box.height * 0.4,
+      y: box.y + box.height * 0.4 + distanceY * progress,
     }));
 
   for (let step = 0; step <= STEP_COUNT; step++) {
@@ -37,6 +38,9 @@ export const swipeAcross = (target: Locator, distance: number) =>
 /** Swipes from the centre of `target`. A negative `distance` moves left. */
 export const swipeFrom = (target: Locator, distance: number) =>
   dispatchTouches(target, [{ startX: 0, endX: distance }]);
+
+export const swipeDown = (target: Locator, distanceY: number) =>
+  dispatchTouches(target, [{ startX: 0, endX: 0, distanceY }]);
 
 /** `startSpan` and `endSpan` are the distances between the two touch points. */
 export const performPinch = (target: Locator, startSpan: number, endSpan: number) =>

@@ -71,6 +71,15 @@ test('favourites persist across a restart', async ({ app, library }) => {
   await library.expectNames(['a.jpg', 'c.jpg']);
 });
 
+test('a failed Favourite keeps the selection', async ({ app, page, phone, library }) => {
+  await library.openWithFiles(['a.jpg']);
+  await library.selectFiles('a.jpg');
+  phone.ports.keyValue.setMany = () => Promise.reject(new Error('Injected setMany failure'));
+  await app.button('Favourite').click();
+  await expect(page.getByRole('status')).toContainText('Favourites could not be updated.');
+  await expect(library.getTile('a.jpg')).toHaveAttribute('aria-pressed', 'true');
+});
+
 test('Favourite unmarks a selection of favourites', async ({ app, page, library }) => {
   await library.openWithFiles(['a.jpg', 'b.jpg']);
   await library.selectFiles('a.jpg');

@@ -81,6 +81,21 @@ test('See the largest files resets the filters each time', async ({ app, library
   }
 });
 
+test('See the largest files does not change the stored sort or layout', async ({
+  app,
+  library,
+}) => {
+  await library.openWithFiles([createSizedFile('a.jpg', 1), createSizedFile('b.jpg', 2)]);
+  await app.button('Storage & History').click();
+  await app.button('See the largest files').click();
+  await library.expectNames(['b.jpg', 'a.jpg']);
+
+  await app.tab('Statuses').click();
+  await app.tab('Library').click();
+  await library.expectNames(['a.jpg', 'b.jpg']);
+  await library.expectStoredSettings({ sort: 'date', layout: 'grid' });
+});
+
 test('the history lists each result, newest first', async ({ app, page, phone, library }) => {
   await addHistoryEntry(phone, 'instagram.com', 'unavailable', 400);
   await addHistoryEntry(phone, 'c.jpg', 'cancelled', 8);

@@ -1,5 +1,7 @@
+import fs from 'node:fs';
+import { HOUR_MS } from '@/constants/limits';
 import { expect, test } from './fixtures';
-import { performPinch, swipeAcross } from './gestures';
+import { performPinch, swipeAcross, swipeDown, swipeFrom } from './gestures';
 
 test.use({ hasTouch: true });
 
@@ -22,6 +24,40 @@ test('a swipe past the last page is ignored', async ({ library, viewer }) => {
   await viewer.expectPage('b.jpg');
   await swipeAcross(viewer.root, 220);
   await viewer.expectPage('a.jpg');
+});
+
+test('a swipe that starts on the Next button moves one page', async ({ app, library, viewer }) => {
+  await library.openWithFiles(['a.jpg', 'b.jpg', 'c.jpg']);
+  await library.getTile('a.jpg').click();
+  await viewer.expectPage('a.jpg');
+  await swipeFrom(app.button('Next'), -220);
+  await viewer.expectPage('b.jpg');
+  await expect(viewer.title).toHaveText('b.jpg');
+});
+
+test('a swipe to the right shows the next page in Arabic', async ({
+  app,
+  phone,
+  library,
+  viewer,
+}) => {
+  phone.addStatus({ name: 'a.jpg' });
+  phone.addStatus({ name: 'b.jpg', ageMs: 2 * HOUR_MS });
+  await app.start({ language: 'ar' });
+  await library.getTile('a.jpg').click();
+  await viewer.expectPage('a.jpg');
+  await swipeAcross(viewer.root, 220);
+  await viewer.expectPage('b.jpg');
+});
+
+test('only a long downward swipe closes the viewer', async ({ library, viewer }) => {
+  await library.openWithFiles(['a.jpg']);
+  await library.getTile('a.jpg').click();
+  await viewer.expectPage('a.jpg');
+  await swipeDown(viewer.root, 100);
+  await viewer.expectPage('a.jpg');
+  await swipeDown(viewer.root, 300);
+  await expect(viewer.root).toBeHidden();
 });
 
 test('Next and Previous page without a gesture', async ({ app, library, viewer }) => {
@@ -51,6 +87,16 @@ test('a pinch zooms to at most 5×', async ({ library, viewer }) => {
   await performPinch(viewer.root, 40, 300);
   await performPinch(viewer.root, 40, 300);
   await expect.poll(viewer.getZoomScale).toBeCloseTo(5, 1);
+});
+
+test('zooming loads the photo at full size', async ({ library, viewer }) => {
+  const fullSizeImage = viewer.root.locator('img[style*="object-fit: fill"]');
+  await library.openWithFiles(['a.jpg']);
+  await library.getTile('a.jpg').click();
+  await viewer.expectPage('a.jpg');
+  await expect(fullSizeImage).toHaveCount(0);
+  await performPinch(viewer.root, 100, 240);
+  await expect(fullSizeImage).toHaveCount(1);
 });
 
 test('paging is disabled only while zoomed', async ({ library, viewer }) => {
@@ -123,4 +169,45 @@ test('deleting the only file closes the viewer', async ({ page, library, viewer 
   await library.confirmDelete();
   await expect(viewer.root).toBeHidden();
   await expect(page.getByText('Nothing saved yet.')).toBeVisible();
+});
+
+test('a file renamed out of the search results stays open', async ({ library, viewer }) => {
+  await library.openWithFiles(['IMG 1.jpg', 'IMG 2.jpg']);
+  await library.searchField.fill('img');
+  await library.getTile('IMG 1.jpg').click();
+  await library.submitRename('trip');
+  await viewer.expectPage('trip.jpg');
+  await expect(viewer.root).toContainText('1 of 2');
+});
+
+test('an expired status is replaced by the next one, with a message', async ({
+  app,
+  page,
+  phone,
+  library,
+  viewer,
+}) => {
+  const expiring = phone.addStatus({ name: 'a.jpg' });
+  phone.addStatus({ name: 'b.jpg', ageMs: 2 * HOUR_MS });
+  await app.start();
+  await library.getTile('a.jpg').click();
+  await viewer.expectPage('a.jpg');
+
+  await app.leaveAndReturn(() => fs.rmSync(expiring.path));
+  await expect(page.getByRole('status')).toContainText('That status is no longer available.');
+  await viewer.expectPage('b.jpg');
+});
+
+test('the viewer keeps its file when an earlier one is deleted in the Gallery', async ({
+  app,
+  library,
+  viewer,
+}) => {
+  const [deleted] = await library.openWithFiles(['a.jpg', 'b.jpg', 'c.jpg']);
+  await library.getTile('b.jpg').click();
+  await viewer.expectPage('b.jpg');
+
+  await app.leaveAndReturn(() => fs.rmSync(deleted.path));
+  await expect(viewer.root).toContainText('1 of 2');
+  await viewer.expectPage('b.jpg');
 });

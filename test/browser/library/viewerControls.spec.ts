@@ -20,3 +20,25 @@ test('a keyboard activates a faded button', async ({ app, library, viewer }) => 
   await app.button('Favourite').press('Enter');
   await expect(app.button('Favourite')).toHaveAttribute('aria-pressed', 'true');
 });
+
+test('the controls reappear when playback stops', async ({ app, library, viewer }) => {
+  await viewer.loopVideos();
+  await library.openWithFiles(['a.mp4']);
+  await library.getTile('a.mp4').click();
+  await expect(viewer.bottomBar).toHaveCSS('opacity', FADED_OPACITY);
+  await app.leaveAndReturn(() => expect(viewer.video).toHaveJSProperty('paused', true));
+  await expect(viewer.bottomBar).toHaveCSS('opacity', '1');
+});
+
+test('a tap on the media toggles the controls', async ({ app, library, viewer }) => {
+  await viewer.loopVideos();
+  await library.openWithFiles(['a.mp4']);
+  await library.getTile('a.mp4').click();
+  await app.button('Pause').click();
+  await expect(app.button('Play')).toBeVisible();
+
+  await viewer.root.tap();
+  await expect(viewer.bottomBar).toHaveCSS('opacity', FADED_OPACITY);
+  await viewer.root.tap();
+  await expect(viewer.bottomBar).toHaveCSS('opacity', '1');
+});

@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '@/constants/limits';
-import { columnsAfterPinch, gridRows, gridShape, MAX_MOUNTED_TILES } from '@/models/grid';
+import {
+  columnsAfterPinch,
+  gridRows,
+  computeGridShape,
+  MAX_MOUNTED_TILES,
+  POOLED_ROW_COUNT,
+} from '@/models/grid';
 import { COLUMN_COUNTS } from '@/models/settings';
 import { startOfDay } from '@/utils/format';
 
@@ -44,13 +50,14 @@ describe('gridRows', () => {
   });
 });
 
-describe('gridShape', () => {
+describe('computeGridShape', () => {
   it.each(COLUMN_COUNTS)('keeps %i columns on a phone', (chosen) => {
-    for (const width of [294, 334, 404]) expect(gridShape(width, 600, chosen).columns).toBe(chosen);
+    for (const width of [294, 334, 404])
+      expect(computeGridShape(width, 600, chosen).columns).toBe(chosen);
   });
 
   it('gains columns on a tablet', () => {
-    expect(gridShape(774, 1100, 3).columns).toBe(5);
+    expect(computeGridShape(774, 1100, 3).columns).toBe(5);
   });
 
   it('never draws more tiles than the limit', () => {
@@ -60,9 +67,9 @@ describe('gridShape', () => {
     ];
     fc.assert(
       fc.property(...shapes, fc.constantFrom(...COLUMN_COUNTS), (width, ratio, chosen) => {
-        const { columns, overscan } = gridShape(width, width * ratio, chosen);
-        const rowsTouched = Math.ceil((width * ratio + 2 * overscan) / (width / columns)) + 1;
-        expect(rowsTouched * columns).toBeLessThanOrEqual(MAX_MOUNTED_TILES);
+        const { columns, overscan } = computeGridShape(width, width * ratio, chosen);
+        const drawnRowCount = Math.ceil((width * ratio + 2 * overscan) / (width / columns)) + 1;
+        expect((drawnRowCount + POOLED_ROW_COUNT) * columns).toBeLessThanOrEqual(MAX_MOUNTED_TILES);
       }),
       SEEDED,
     );
