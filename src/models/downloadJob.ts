@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { SPARE_BYTES } from '@/constants/limits';
 import { LINK_PROBLEMS, type RemoteFile } from './link';
 import { sourceSchema } from './media';
 
@@ -55,6 +56,9 @@ export type QueueHold = 'offline' | 'needs-wifi';
 
 export type JobPhase = DownloadJob['state'] | QueueHold | 'retrying' | 'saving';
 
+/** The groups of the Downloads list. */
+export type JobSection = 'active' | 'failed' | 'closed';
+
 export type JobAction = 'pause' | 'resume' | 'retry' | 'replace-link' | 'cancel';
 
 // Servers turn an old link away with a 4xx, or send it on to a page.
@@ -77,6 +81,13 @@ export const isSameVersion = (job: DownloadJob, file: RemoteFile) =>
 /** Hosts serve a placeholder image for a video that has expired or been removed. */
 export const isPlaceholderImage = (job: DownloadJob, receivedMime: string) =>
   job.mime.startsWith('video/') && receivedMime.startsWith('image/');
+
+/** Returns the free space for the remaining bytes and the gallery's copy, or null if unknown. */
+export function getRequiredFreeBytes({ totalBytes, doneBytes }: DownloadJob): number | null {
+  if (totalBytes === null) return null;
+  const remainingBytes = totalBytes - doneBytes;
+  return remainingBytes + totalBytes + SPARE_BYTES;
+}
 
 /** The job's state, with the reason for any wait. `paused` is always the user's own pause. */
 export function phaseOf(job: DownloadJob, hold: QueueHold | null): JobPhase {

@@ -12,7 +12,8 @@ async function submitNewUrl(page, url: string) {
   await field.press('Enter');
 }
 
-test.beforeEach(async ({ app, web, linkScreen }) => {
+test.beforeEach(async ({ app, page, web, linkScreen }) => {
+  await page.clock.install();
   const file = web.serve('/old/trip.mp4', { body: VIDEO_BYTES, holdAt: HALF_SIZE });
   await linkScreen.openScreen();
   await linkScreen.downloadLink(file.url);
@@ -36,6 +37,26 @@ test('Replace link shows the error of an invalid URL', async ({ app, page, web }
   await app.button('Replace link').click();
   await submitNewUrl(page, `${web.origin.replace('https', 'http')}/trip.mp4`);
   await expect(page.getByText('HTTPS links only')).toBeVisible();
+});
+
+test('Replace link reports being offline', async ({ app, page, phone, web }) => {
+  phone.controls.setConnection('offline');
+  await expect(app.button('Check')).toBeDisabled();
+  await app.button('Replace link').click();
+  await submitNewUrl(page, `${web.origin}/new/trip.mp4`);
+  await expect(page.getByRole('dialog')).toContainText("You're offline");
+});
+
+test('dismissing Replace link aborts its check', async ({ app, page, web }) => {
+  const newFile = web.serve('/new/trip.mp4', { silent: true });
+  await app.button('Replace link').click();
+  await submitNewUrl(page, newFile.url);
+  await expect.poll(() => newFile.requests.length).toBeGreaterThan(0);
+
+  // With the page's timers paused, the check's own timeout cannot close the request.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await app.back();
+  await expect.poll(() => newFile.requests.every(({ closed }) => closed)).toBe(true);
 });
 
 test('downloading the same file from a new URL continues the expired job', async ({

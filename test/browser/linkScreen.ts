@@ -5,6 +5,8 @@ import { expect, test as base, type AppDriver, type TestPhone } from './support'
 
 export const VIDEO_BYTES = mediaBytes('mp4', 2_000_000);
 export const HALF_SIZE = VIDEO_BYTES.length / 2;
+/** The server sends the first half, and the rest after `release`. */
+export const STALLED_VIDEO = { body: VIDEO_BYTES, holdAt: HALF_SIZE };
 
 function createLinkScreen(app: AppDriver, page: Page, phone: TestPhone) {
   const field = page.getByRole('textbox', { name: 'Link' });

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Tappable } from '@/components/Tappable';
 import { Thumbnail } from '@/components/Thumbnail';
-import { useJobMedia } from '@/hooks/downloads';
+import { useJobMedia, useJobStatus } from '@/hooks/downloads';
 import type { DownloadJob } from '@/models/downloadJob';
 import { fileOf } from '@/models/savedMedia';
 import { JobHeading } from './JobHeading';
@@ -17,6 +17,7 @@ export function ClosedJob({ job }: { job: DownloadJob }) {
   const styles = useStyleSheet();
   const navigation = useNavigation();
   const { media } = useJobMedia(job);
+  const statusText = useJobStatus(job, job.state);
 
   if (!media) {
     return (
@@ -29,6 +30,7 @@ export function ClosedJob({ job }: { job: DownloadJob }) {
   return (
     <Tappable
       aria-label={t('downloads.open', { name: media.displayName })}
+      accessibilityHint={statusText}
       onPress={() => navigation.navigate('LibraryPreview', { id: media.id })}
     >
       <Card testID="job" style={styles.row}>

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { Label } from '@/components/Label';
-import { useJobPhase, useJobStatus, useRetryCountdown } from '@/hooks/downloads';
-import type { DownloadJob, JobPhase } from '@/models/downloadJob';
+import { useJobPhase, useJobStatus, useRetryStatus } from '@/hooks/downloads';
+import { isActive, type DownloadJob, type JobPhase } from '@/models/downloadJob';
+import { JobPercent } from './JobProgress';
 import { useStyleSheet } from './styles';
 
 function Status({ job, phase }: { job: DownloadJob; phase: Exclude<JobPhase, 'retrying'> }) {
@@ -13,10 +14,16 @@ function Status({ job, phase }: { job: DownloadJob; phase: Exclude<JobPhase, 're
 }
 
 function Countdown({ job }: { job: DownloadJob }) {
+  const { cause, countdown } = useRetryStatus(job);
   return (
-    <Label variant="small" tone="accentInk">
-      {useRetryCountdown(job)}
-    </Label>
+    <>
+      <Label variant="small" tone="inkSoft">
+        {cause}
+      </Label>
+      <Label variant="small" tone="accentInk">
+        {countdown}
+      </Label>
+    </>
   );
 }
 
@@ -25,9 +32,12 @@ export function JobHeading({ job }: { job: DownloadJob }) {
   const phase = useJobPhase(job);
   return (
     <View style={styles.heading}>
-      <Label variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
-        {job.fileName}
-      </Label>
+      <View style={styles.nameRow}>
+        <Label variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+          {job.fileName}
+        </Label>
+        {isActive(job) && <JobPercent job={job} />}
+      </View>
       {phase === 'retrying' ? <Countdown job={job} /> : <Status job={job} phase={phase} />}
     </View>
   );

@@ -6,7 +6,7 @@ import { useFormats } from '@/hooks/language';
 import type { DownloadJob } from '@/models/downloadJob';
 import { useStyleSheet } from './styles';
 
-const fractionOf = ({ doneBytes, totalBytes }: DownloadJob) =>
+const getFraction = ({ doneBytes, totalBytes }: DownloadJob) =>
   totalBytes ? doneBytes / totalBytes : null;
 
 export function JobProgress({ job }: { job: DownloadJob }) {
@@ -16,15 +16,17 @@ export function JobProgress({ job }: { job: DownloadJob }) {
   const { doneBytes, totalBytes } = job;
   const done = formats.bytes(doneBytes);
   const idle = job.state !== 'running';
-  const untouched = idle && doneBytes === 0;
+  const isUnstarted = idle && doneBytes === 0;
+  const progress = totalBytes
+    ? t('downloads.bytesOfTotal', { done, total: formats.bytes(totalBytes) })
+    : t('downloads.bytesReceived', { done });
+  const lacksPause = !idle && !job.resumable && !job.fetched;
 
   return (
     <View style={styles.progress}>
-      <ProgressBar label={job.fileName} value={untouched ? 0 : fractionOf(job)} idle={idle} />
+      <ProgressBar label={job.fileName} value={isUnstarted ? 0 : getFraction(job)} idle={idle} />
       <Label variant="caption" tone="inkSoft" style={styles.figure}>
-        {totalBytes
-          ? t('downloads.bytesOfTotal', { done, total: formats.bytes(totalBytes) })
-          : t('downloads.bytesReceived', { done })}
+        {lacksPause ? t('downloads.cannotPause', { progress }) : progress}
       </Label>
     </View>
   );
@@ -33,7 +35,7 @@ export function JobProgress({ job }: { job: DownloadJob }) {
 export function JobPercent({ job }: { job: DownloadJob }) {
   const styles = useStyleSheet();
   const formats = useFormats();
-  const fraction = fractionOf(job);
+  const fraction = getFraction(job);
   if (fraction === null) return null;
   return (
     <Label variant="smallStrong" style={styles.figure}>

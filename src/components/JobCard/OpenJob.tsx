@@ -8,7 +8,7 @@ import { IconTile } from '@/components/IconTile';
 import { useJobAction, useJobPhase } from '@/hooks/downloads';
 import { actionsOf, type DownloadJob, type JobAction, type JobPhase } from '@/models/downloadJob';
 import { JobHeading } from './JobHeading';
-import { JobPercent, JobProgress } from './JobProgress';
+import { JobProgress } from './JobProgress';
 import { useStyleSheet } from './styles';
 
 type Mark = Parameters<typeof IconTile>[0];
@@ -29,12 +29,14 @@ export function OpenJob({ job }: { job: DownloadJob }) {
   const { t } = useTranslation();
   const styles = useStyleSheet();
   const phase = useJobPhase(job);
-  const perform = useJobAction();
+  const performAction = useJobAction();
   const failed = phase === 'failed';
   const actions = actionsOf(job);
-  const control = (action: JobAction) => ({
+  const getButtonProps = (action: JobAction) => ({
     label: t(`downloads.action.${action}`),
-    onPress: () => perform(action, job),
+    // TalkBack does not read the card's group name when it focuses a button.
+    accessibilityHint: job.fileName,
+    onPress: () => performAction(action, job),
   });
 
   return (
@@ -42,7 +44,6 @@ export function OpenJob({ job }: { job: DownloadJob }) {
       <View style={styles.row}>
         <IconTile {...(HELD_UP[phase] ?? WORKING)} />
         <JobHeading job={job} />
-        {!failed && <JobPercent job={job} />}
       </View>
       {failed && job.doneBytes > 0 && (
         <View style={styles.controls}>
@@ -57,7 +58,7 @@ export function OpenJob({ job }: { job: DownloadJob }) {
               compact
               variant={index === 0 ? 'tonal' : 'neutral'}
               style={styles.remedy}
-              {...control(action)}
+              {...getButtonProps(action)}
             />
           ))}
         </View>
@@ -70,7 +71,7 @@ export function OpenJob({ job }: { job: DownloadJob }) {
               key={action === 'cancel' ? action : 'toggle'}
               icon={ACTION_ICONS[action] ?? 'close'}
               style={styles.round}
-              {...control(action)}
+              {...getButtonProps(action)}
             />
           ))}
         </View>

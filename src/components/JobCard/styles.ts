@@ -5,6 +5,8 @@ export const useStyleSheet = themedStyles((colors) => ({
   open: { gap: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   heading: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  name: { flex: 1 },
   thumbnail: {
     width: 40,
     height: 40,

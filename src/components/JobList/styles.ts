@@ -9,4 +9,13 @@ export const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
   },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  title: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },
+  clearButton: { paddingHorizontal: SPACE.xs },
 });

@@ -2,14 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
+import { IconButton } from '@/components/IconButton';
 import { LinkVerdict } from '@/components/LinkVerdict';
 import { useLink, useLinkActions, useOnline, useRefusalText } from '@/hooks/links';
+import { useLook } from '@/hooks/theme';
 import { styles } from './styles';
 
 export function LinkForm() {
   const { t } = useTranslation();
   const { text, checking, result } = useLink();
   const { edit, paste, check, download } = useLinkActions();
+  const { colors } = useLook();
   const online = useOnline();
   const refusalText = useRefusalText();
   const ready = result?.available === true;
@@ -29,7 +32,18 @@ export function LinkForm() {
           error={result?.kind === 'invalid' ? refusalText(result) : null}
           onChangeText={edit}
           onSubmitEditing={check}
-          trailing={<Button compact variant="quiet" label={t('link.paste')} onPress={paste} />}
+          trailing={
+            text === '' ? (
+              <Button compact variant="quiet" label={t('link.paste')} onPress={paste} />
+            ) : (
+              <IconButton
+                icon="clipboard-outline"
+                color={colors.accentInk}
+                label={t('link.paste')}
+                onPress={paste}
+              />
+            )
+          }
         />
         {/* It stays mounted, since only a change inside a live region is announced. */}
         <View aria-live="polite" collapsable={false}>

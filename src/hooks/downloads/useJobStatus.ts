@@ -1,32 +1,54 @@
 import { useTranslation } from 'react-i18next';
-import { SECOND_MS } from '@/constants/limits';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/limits';
 import { useNow } from '@/hooks/app';
 import { useFormats } from '@/hooks/language';
-import type { DownloadFailure, DownloadJob, JobPhase } from '@/models/downloadJob';
+import { getRequiredFreeBytes, type DownloadJob, type JobPhase } from '@/models/downloadJob';
+import { NETWORK_FAILURES } from '@/models/downloadMachine';
 import { isLinkProblem } from '@/models/link';
 import { useJobMedia, useJobSpeed } from './useJobs';
 
-/** One line on what a job is doing, or why it is not. */
+/** Returns one line on what `job` is doing, or why it is not running. */
 export function useJobStatus(job: DownloadJob, phase: Exclude<JobPhase, 'retrying'>): string {
   const { t } = useTranslation();
   const formats = useFormats();
   const bytesPerSecond = useJobSpeed(job.id);
   const { gone } = useJobMedia(job);
 
-  function pace(): string {
+  /** `formats.span` alone rounds down to one unit, which shows 119 minutes as "1 h". */
+  function formatTimeLeft(durationMs: number): string {
+    if (durationMs < MINUTE_MS) return formats.span(Math.max(SECOND_MS, durationMs));
+    const roundedMs = Math.round(durationMs / MINUTE_MS) * MINUTE_MS;
+    const remainderMs = roundedMs % HOUR_MS;
+    if (roundedMs < HOUR_MS || roundedMs >= DAY_MS || remainderMs === 0)
+      return formats.span(roundedMs);
+    return t('downloads.hoursAndMinutes', {
+      hours: formats.span(roundedMs),
+      minutes: formats.span(remainderMs),
+    });
+  }
+
+  function describeSpeed(): string {
     if (bytesPerSecond === undefined) return t('downloads.phase.running');
     if (bytesPerSecond < 1) return t('downloads.stalled');
     const speed = formats.bytes(bytesPerSecond);
     if (job.totalBytes === null) return t('downloads.speed', { speed });
-    const secondsLeft = Math.max(1, (job.totalBytes - job.doneBytes) / bytesPerSecond);
-    return t('downloads.speedAndTime', { speed, time: formats.span(secondsLeft * SECOND_MS) });
+    const secondsLeft = (job.totalBytes - job.doneBytes) / bytesPerSecond;
+    return t('downloads.speedAndTime', { speed, time: formatTimeLeft(secondsLeft * SECOND_MS) });
   }
 
-  const reason = (failure: DownloadFailure) =>
-    isLinkProblem(failure) ? t(`link.problem.${failure}`) : t(`downloads.failure.${failure}`);
+  function describeFailure(): string {
+    const { error } = job;
+    // The link passed its check, so an unresolved host is a network failure, not a typing error.
+    if (!error || NETWORK_FAILURES.includes(error)) return t('link.problem.connection-lost');
+    const requiredBytes = getRequiredFreeBytes(job);
+    if (error === 'no-space' && requiredBytes !== null) {
+      return t('downloads.failure.needsSpace', { size: formats.bytes(requiredBytes) });
+    }
+    return isLinkProblem(error) ? t(`link.problem.${error}`) : t(`downloads.failure.${error}`);
+  }
 
-  if (phase === 'running') return pace();
-  if (phase === 'failed') return reason(job.error ?? 'connection-lost');
+  if (phase === 'running') return describeSpeed();
+  if (phase === 'failed') return describeFailure();
   if (phase === 'offline' && job.state === 'queued') return t('downloads.awaitingConnection');
   if (phase !== 'done') return t(`downloads.phase.${phase}`);
   if (gone) return t('downloads.fileGone');
@@ -35,9 +57,14 @@ export function useJobStatus(job: DownloadJob, phase: Exclude<JobPhase, 'retryin
     : t('downloads.phase.done', { size: formats.bytes(job.doneBytes) });
 }
 
-export function useRetryCountdown({ retryAt }: DownloadJob): string {
+/** Returns why the last attempt failed, and the countdown to the next one. */
+export function useRetryStatus({ retryAt, error }: DownloadJob) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const wait = Math.max(SECOND_MS, (retryAt ?? 0) - useNow(SECOND_MS / 4));
-  return t('downloads.phase.retrying', { time: formats.span(wait) });
+  const delayMs = Math.max(SECOND_MS, (retryAt ?? 0) - useNow(SECOND_MS / 4));
+  const isNetworkFailure = error !== null && NETWORK_FAILURES.includes(error);
+  return {
+    cause: t(`downloads.retryCause.${isNetworkFailure ? 'network' : 'server'}`),
+    countdown: t('downloads.phase.retrying', { time: formats.span(delayMs) }),
+  };
 }

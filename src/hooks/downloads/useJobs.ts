@@ -2,16 +2,34 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { MINUTE_MS } from '@/constants/limits';
 import { useApp, useNow } from '@/hooks/app';
-import { isClosed, phaseOf, type DownloadJob } from '@/models/downloadJob';
+import { isActive, isClosed, phaseOf, type DownloadJob } from '@/models/downloadJob';
 import { selectActiveCount, type DownloadsState } from '@/stores/downloads';
 
-const JUST_FINISHED_MS = 10 * MINUTE_MS;
+const RECENTLY_DONE_MS = 10 * MINUTE_MS;
+const MAX_RECENTLY_DONE_JOBS = 3;
 
 function useDownloads<Selected>(select: (state: DownloadsState) => Selected): Selected {
   return useStore(useApp().downloads.store, select);
 }
 
-export const useJobIds = () => useDownloads(({ order }) => order);
+/** Returns the ids of the jobs that match `predicate`, newest first. */
+function filterJobIds({ jobs, order }: DownloadsState, predicate: (job: DownloadJob) => boolean) {
+  return order.filter((id) => jobs[id] && predicate(jobs[id]));
+}
+
+function useJobIds(predicate: (job: DownloadJob) => boolean): string[] {
+  return useDownloads(useShallow((state) => filterJobIds(state, predicate)));
+}
+
+export const useHasJobs = () => useDownloads(({ order }) => order.length > 0);
+
+/** Active jobs are in the order that they run, and the others newest first. */
+export function useJobIdsBySection() {
+  const activeIds = useJobIds(isActive);
+  const failedIds = useJobIds(({ state }) => state === 'failed');
+  const closedIds = useJobIds(isClosed);
+  return { active: [...activeIds].reverse(), failed: failedIds, closed: closedIds };
+}
 
 export const useJob = (id: string) => useDownloads(({ jobs }) => jobs[id]);
 
@@ -21,9 +39,6 @@ export const useJobSpeed = (id: string) => useDownloads(({ speeds }) => speeds[i
 
 export const useActiveJobCount = () => useDownloads(selectActiveCount);
 
-export const useHasClosedJobs = () =>
-  useDownloads(({ jobs }) => Object.values(jobs).some(isClosed));
-
 export const useHasRunningJobs = () =>
   useDownloads(({ jobs }) => Object.values(jobs).some(({ state }) => state === 'running'));
 
@@ -32,12 +47,22 @@ export const useWaitsForWifi = () =>
     Object.values(jobs).some((job) => phaseOf(job, hold) === 'needs-wifi'),
   );
 
-/** Jobs under way or failed, and those that finished a moment ago. */
+function selectRecentlyDoneIds({ jobs }: DownloadsState, cutoffTime: number): string[] {
+  const getEndTime = (job: DownloadJob) => job.endedAt ?? 0;
+  return Object.values(jobs)
+    .filter((job) => job.state === 'done' && getEndTime(job) > cutoffTime)
+    .sort((a, b) => getEndTime(b) - getEndTime(a))
+    .slice(0, MAX_RECENTLY_DONE_JOBS)
+    .map((job) => job.id);
+}
+
+/** Returns the ids of active and failed jobs, and of the last few that finished recently. */
 export function useCurrentJobIds(): readonly string[] {
-  const since = useNow(MINUTE_MS) - JUST_FINISHED_MS;
-  const isCurrent = (job?: DownloadJob) =>
-    job && (!isClosed(job) || (job.state === 'done' && (job.endedAt ?? 0) > since));
-  return useDownloads(useShallow(({ jobs, order }) => order.filter((id) => isCurrent(jobs[id]))));
+  const cutoffTime = useNow(MINUTE_MS) - RECENTLY_DONE_MS;
+  const recentlyDoneIds = useDownloads(
+    useShallow((state) => selectRecentlyDoneIds(state, cutoffTime)),
+  );
+  return useJobIds((job) => !isClosed(job) || recentlyDoneIds.includes(job.id));
 }
 
 /** What a job saved. `gone` once the Library is known not to hold it. */

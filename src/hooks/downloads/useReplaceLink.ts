@@ -6,7 +6,7 @@ import type { DownloadJob } from '@/models/downloadJob';
 import type { DownloadOffer } from '@/models/link';
 
 export function useReplaceLink() {
-  const { links, downloads } = useApp();
+  const { links, downloads, connection } = useApp();
   const { t } = useTranslation();
   const dialogs = useDialogs();
   const refusalText = useRefusalText();
@@ -22,18 +22,21 @@ export function useReplaceLink() {
     downloads.enqueue(offer);
   }
 
-  async function replace(id: string, text: string): Promise<string | null> {
-    const check = await links.examine(text);
+  /** Returns the error to show under the field, or null to close the prompt. */
+  async function submitLink(id: string, text: string, signal: AbortSignal): Promise<string | null> {
+    if (!connection.store.getState().online) return t('downloads.offline.title');
+    const check = await links.examine(text, signal);
     if (!check.available) return refusalText(check);
 
-    const outcome = await downloads.replaceLink(id, check.offer);
-    // Dialogs take turns, so this one opens once the prompt has closed.
+    const outcome = await downloads.replaceLink(id, check.offer, signal);
+    // Dialogs are queued, so this one opens after the prompt has closed.
     if (outcome === 'different-file') void offerToStartOver(id, check.offer);
     return outcome === 'unreachable' ? t('link.unreachable') : null;
   }
 
-  return ({ id, fileName }: DownloadJob) =>
-    dialogs.prompt({
+  return async ({ id, fileName }: DownloadJob) => {
+    const controller = new AbortController();
+    await dialogs.prompt({
       title: t('downloads.replace.title'),
       message: t('downloads.replace.message', { name: fileName }),
       label: t('downloads.replace.field'),
@@ -41,6 +44,9 @@ export function useReplaceLink() {
       initial: '',
       inputMode: 'url',
       validate: () => null,
-      submit: (text) => replace(id, text),
+      submit: (text) => submitLink(id, text, controller.signal),
     });
+    // A prompt dismissed during its check must not replace the link afterwards.
+    controller.abort();
+  };
 }

@@ -10,7 +10,10 @@ export function useLinkActions() {
 
   return {
     edit: links.edit,
-    download: links.download,
+    download() {
+      toast.show({ text: t('downloads.added') });
+      void links.download();
+    },
     check() {
       Keyboard.dismiss();
       void links.check();

@@ -1,0 +1,83 @@
+import { STALLED_VIDEO, test } from './linkScreen';
+import { expect, sampleBytes } from './support';
+
+test('Downloads lists active jobs in queue order, then failed, then finished', async ({
+  app,
+  page,
+  web,
+  linkScreen,
+}) => {
+  await page.setViewportSize({ width: 360, height: 1200 });
+  await linkScreen.openScreen();
+  await linkScreen.downloadLink(web.serve('/first.mp4', STALLED_VIDEO).url);
+  await linkScreen.downloadLink(web.serve('/failed.mp4', { body: '<html>' }).url);
+  await linkScreen.downloadLink(web.serve('/done.jpg', { body: sampleBytes('image') }).url);
+  await expect(linkScreen.getFinishedJob('done.jpg')).toBeVisible();
+  await linkScreen.downloadLink(web.serve('/second.mp4', STALLED_VIDEO).url);
+
+  await app.button('Queue').click();
+  await expect(page.getByTestId('job').filter({ visible: true })).toContainText([
+    'first.mp4',
+    'second.mp4',
+    'failed.mp4',
+    'done.jpg',
+  ]);
+});
+
+test('Link lists only the three downloads that finished last', async ({
+  page,
+  web,
+  linkScreen,
+}) => {
+  const video = web.serve('/trip.mp4', STALLED_VIDEO);
+  await linkScreen.openScreen();
+  await linkScreen.downloadLink(video.url);
+  for (const fileName of ['a.jpg', 'b.jpg', 'c.jpg']) {
+    await linkScreen.downloadLink(web.serve(`/${fileName}`, { body: sampleBytes('image') }).url);
+    await expect(linkScreen.getFinishedJob(fileName)).toBeVisible();
+  }
+
+  video.release();
+  await expect(page.getByTestId('job')).toHaveText([/c\.jpg/, /b\.jpg/, /trip\.mp4/]);
+});
+
+test('a new download is announced', async ({ page, web, linkScreen }) => {
+  await linkScreen.openScreen();
+  await linkScreen.downloadLink(web.serve('/trip.mp4', STALLED_VIDEO).url);
+  await expect(page.getByRole('status')).toContainText('Added to Downloads');
+});
+
+test('Clear finished removes a cancelled job', async ({ app, page, web, linkScreen }) => {
+  await linkScreen.openScreen();
+  await linkScreen.downloadLink(web.serve('/trip.mp4', STALLED_VIDEO).url);
+  await app.button('Queue').click();
+  await app.button('Cancel').click();
+  await expect(page.getByText('Cancelled')).toBeVisible();
+
+  await app.button('Clear finished').click();
+  await expect(page.getByText('No downloads yet')).toBeVisible();
+});
+
+test('Add a link returns from the empty queue to Link', async ({ app, linkScreen }) => {
+  await linkScreen.openScreen();
+  await app.button('Queue').click();
+  await app.button('Add a link').click();
+  await expect(linkScreen.field).toBeVisible();
+});
+
+test('a finished download is announced on another tab', async ({ app, page, web, linkScreen }) => {
+  const file = web.serve('/trip.mp4', STALLED_VIDEO);
+  await linkScreen.openScreen();
+  await linkScreen.downloadLink(file.url);
+  await app.tab('Settings').click();
+
+  file.release();
+  await expect(page.getByRole('status')).toContainText('Downloaded trip.mp4');
+});
+
+test('a tap on a finished download opens its preview', async ({ app, web, linkScreen }) => {
+  await linkScreen.openScreen();
+  await linkScreen.downloadLink(web.serve('/sea.jpg', { body: sampleBytes('image') }).url);
+  await linkScreen.getFinishedJob('sea.jpg').click();
+  await expect(app.button('Info')).toBeVisible();
+});
