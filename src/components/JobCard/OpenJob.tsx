@@ -5,16 +5,17 @@ import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
+import { useIsLargeText } from '@/hooks/accessibility';
 import { useJobAction, useJobPhase } from '@/hooks/downloads';
 import { actionsOf, type DownloadJob, type JobAction, type JobPhase } from '@/models/downloadJob';
 import { JobHeading } from './JobHeading';
 import { JobProgress } from './JobProgress';
 import { useStyleSheet } from './styles';
 
-type Mark = Parameters<typeof IconTile>[0];
+type IconTileProps = Parameters<typeof IconTile>[0];
 
-const WORKING: Mark = { icon: 'arrow-down' };
-const HELD_UP: Partial<Record<JobPhase, Mark>> = {
+const RUNNING_ICON: IconTileProps = { icon: 'arrow-down' };
+const PHASE_ICONS: Partial<Record<JobPhase, IconTileProps>> = {
   queued: { icon: 'time-outline', tone: 'inkSoft' },
   paused: { icon: 'pause-outline', tone: 'inkSoft' },
   offline: { icon: 'cloud-offline-outline', tone: 'inkSoft' },
@@ -28,6 +29,7 @@ const ACTION_ICONS: Partial<Record<JobAction, IconName>> = { pause: 'pause', res
 export function OpenJob({ job }: { job: DownloadJob }) {
   const { t } = useTranslation();
   const styles = useStyleSheet();
+  const isLargeText = useIsLargeText();
   const phase = useJobPhase(job);
   const performAction = useJobAction();
   const failed = phase === 'failed';
@@ -42,7 +44,7 @@ export function OpenJob({ job }: { job: DownloadJob }) {
   return (
     <Card testID="job" role="group" aria-label={job.fileName} style={styles.open}>
       <View style={styles.row}>
-        <IconTile {...(HELD_UP[phase] ?? WORKING)} />
+        {!isLargeText && <IconTile {...(PHASE_ICONS[phase] ?? RUNNING_ICON)} />}
         <JobHeading job={job} />
       </View>
       {failed && job.doneBytes > 0 && (

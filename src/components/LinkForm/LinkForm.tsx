@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
-import { IconButton } from '@/components/IconButton';
 import { LinkVerdict } from '@/components/LinkVerdict';
+import { useIsLargeText } from '@/hooks/accessibility';
 import { useLink, useLinkActions, useOnline, useRefusalText } from '@/hooks/links';
-import { useLook } from '@/hooks/theme';
+import { PasteButton } from './PasteButton';
 import { styles } from './styles';
 
 export function LinkForm() {
   const { t } = useTranslation();
   const { text, checking, result } = useLink();
   const { edit, paste, check, download } = useLinkActions();
-  const { colors } = useLook();
+  const isLargeText = useIsLargeText();
   const online = useOnline();
   const refusalText = useRefusalText();
   const ready = result?.available === true;
@@ -32,23 +32,9 @@ export function LinkForm() {
           error={result?.kind === 'invalid' ? refusalText(result) : null}
           onChangeText={edit}
           onSubmitEditing={check}
-          trailing={
-            text === '' ? (
-              <Button compact variant="quiet" label={t('link.paste')} onPress={paste} />
-            ) : (
-              <IconButton
-                icon="clipboard-outline"
-                color={colors.accentInk}
-                label={t('link.paste')}
-                onPress={paste}
-              />
-            )
-          }
+          trailing={<PasteButton iconOnly={text !== '' || isLargeText} onPress={paste} />}
         />
-        {/* It stays mounted, since only a change inside a live region is announced. */}
-        <View aria-live="polite" collapsable={false}>
-          {result && <LinkVerdict check={result} />}
-        </View>
+        {result && <LinkVerdict check={result} />}
       </View>
       <View style={styles.buttons}>
         <Button

@@ -1,22 +1,43 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Label } from '@/components/Label';
 import { SOURCES } from '@/constants/sources';
+import { useAnnouncement, useIsLargeText } from '@/hooks/accessibility';
 import { useFormats } from '@/hooks/language';
 import { useRefusalText } from '@/hooks/links';
 import type { DownloadOffer, LinkCheck } from '@/models/link';
 import { hostOf } from '@/models/linkAddress';
 import { styles } from './styles';
 
-function Detail({ children }: { children: ReactNode }) {
+interface ResultCardProps {
+  icon: IconName;
+  title: string;
+  details: string[];
+  available: boolean;
+}
+
+function ResultCard({ icon, title, details, available }: ResultCardProps) {
+  const isLargeText = useIsLargeText();
+  useAnnouncement([title, ...details].join(', '));
+
   return (
-    <Label variant="small" tone="inkSoft">
-      {children}
-    </Label>
+    <Card accessible style={styles.card}>
+      {!isLargeText && <IconTile icon={icon} tone={available ? 'accentInk' : 'inkSoft'} />}
+      <View style={styles.text}>
+        <Label variant="bodyStrong" numberOfLines={3}>
+          {title}
+        </Label>
+        {details.map((detail) => (
+          <Label key={detail} variant="small" tone="inkSoft">
+            {detail}
+          </Label>
+        ))}
+      </View>
+      {available && <Icon name="checkmark-circle" tone="good" />}
+    </Card>
   );
 }
 
@@ -24,39 +45,38 @@ function FileCard({ url, source, file }: DownloadOffer) {
   const { t } = useTranslation();
   const formats = useFormats();
   const size = file.size === null ? t('link.sizeUnknown') : formats.bytes(file.size);
+  const origin = source === 'web' ? hostOf(url) : SOURCES[source].name;
 
   return (
-    <Card style={styles.card}>
-      <IconTile icon={file.mime.startsWith('video/') ? 'film-outline' : 'image-outline'} />
-      <View style={styles.text}>
-        <Label variant="bodyStrong" numberOfLines={3}>
-          {file.fileName}
-        </Label>
-        <Detail>{t('link.details', { type: file.mime, size })}</Detail>
-        <Detail>{source === 'web' ? hostOf(url) : SOURCES[source].name}</Detail>
-      </View>
-      <Icon name="checkmark-circle" tone="good" />
-    </Card>
+    <ResultCard
+      available
+      icon={file.mime.startsWith('video/') ? 'film-outline' : 'image-outline'}
+      title={file.fileName}
+      details={[t('link.details', { type: file.mime, size }), origin]}
+    />
   );
 }
 
-/** What Check found. An invalid link's own message is the field's error. */
+/** Shows the result of Check. An invalid link's message is shown as the field's error instead. */
 export function LinkVerdict({ check }: { check: LinkCheck }) {
   const { t } = useTranslation();
-  const refusalText = useRefusalText();
+  const getRefusalText = useRefusalText();
 
   if (check.available) return <FileCard {...check.offer} />;
-  if (check.reason === 'web-page') return <Detail>{t('link.webPageAdvice')}</Detail>;
+  if (check.reason === 'web-page') {
+    return (
+      <Label variant="small" tone="inkSoft">
+        {t('link.webPageAdvice')}
+      </Label>
+    );
+  }
   if (check.kind === 'invalid') return null;
   return (
-    <Card style={styles.card}>
-      <IconTile icon="lock-closed-outline" tone="inkSoft" />
-      <View style={styles.text}>
-        <Label variant="bodyStrong">
-          {t('link.platformLink', { platform: SOURCES[check.kind].name })}
-        </Label>
-        <Detail>{refusalText(check)}</Detail>
-      </View>
-    </Card>
+    <ResultCard
+      available={false}
+      icon="lock-closed-outline"
+      title={t('link.platformLink', { platform: SOURCES[check.kind].name })}
+      details={[getRefusalText(check)]}
+    />
   );
 }
