@@ -41,7 +41,7 @@ export interface RemoteFile {
   mime: string;
   size: number | null;
   resumable: boolean;
-  /** A strong ETag, or else Last-Modified: what `If-Range` accepts. */
+  /** A strong ETag, or else Last-Modified, or else a weak ETag. */
   validator: string | null;
 }
 

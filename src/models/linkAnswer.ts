@@ -56,7 +56,7 @@ export function readAnswer(
     size,
     // Many servers leave Accept-Ranges off a 206, which is proof enough.
     resumable: status === 206 || /\bbytes\b/i.test(headers['accept-ranges'] ?? ''),
-    validator: validatorOf(answer),
+    validator: getValidator(answer),
   };
   return { kind: 'direct', file };
 }
@@ -85,10 +85,15 @@ export function getFileSize({ status, headers }: HttpAnswer): number | null {
   return length === undefined ? null : Number(length);
 }
 
-/** If-Range takes no weak ETag, and the phone's HTTP client sends only ASCII headers. */
-export function validatorOf({ headers }: HttpAnswer): string | null {
-  const offered = [headers.etag, headers['last-modified']];
-  return offered.find((value) => value && !value.startsWith('W/') && isAscii(value)) ?? null;
+/** If-Range takes no weak ETag, and OkHttp sends only ASCII header values. */
+export function isValidIfRange(validator: string): boolean {
+  return !validator.startsWith('W/') && isAscii(validator);
+}
+
+/** Prefers a validator that If-Range accepts. Any other still shows that the file changed. */
+export function getValidator({ headers }: HttpAnswer): string | null {
+  const validators = [headers.etag ?? '', headers['last-modified'] ?? ''].filter(Boolean);
+  return validators.find(isValidIfRange) ?? validators[0] ?? null;
 }
 
 /** Retry-After is seconds or a date. A date is read by the server's own clock where it gave one. */

@@ -2,7 +2,7 @@ import { parse as parseContentRange } from 'content-range';
 import { KIB, SECOND_MS } from '@/constants/limits';
 import { isSameVersion, type DownloadJob } from '@/models/downloadJob';
 import type { Probe, RemoteFile } from '@/models/link';
-import { problemOfStatus, retryAfterOf, getFileSize, validatorOf } from '@/models/linkAnswer';
+import { problemOfStatus, retryAfterOf, getFileSize, getValidator } from '@/models/linkAnswer';
 import type { HttpAnswer } from '@/ports';
 import { createDeadline } from '../deadline';
 import type { DownloadDeps } from './context';
@@ -72,7 +72,7 @@ export function isPieceOf(file: RemoteFile, answer: HttpAnswer, first: number): 
     answer.status === 206 &&
     parseContentRange(answer.headers['content-range'] ?? '')?.start === first &&
     getFileSize(answer) === file.size &&
-    validatorOf(answer) === file.validator
+    getValidator(answer) === file.validator
   );
 }
 

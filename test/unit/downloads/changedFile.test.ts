@@ -69,6 +69,18 @@ describe.each([400, 403, 501])('a server that rejects every Range header with %i
   });
 });
 
+it('restarts when a file with no validator changes between two capped ranges', async () => {
+  const rig = await createRig();
+  const { id, file } = await rig.pauseAtHalf({ etag: 'none', rangeCap: 70 * KIB });
+  file.change({ holdAt: MIDWAY + KIB });
+  rig.downloads.resume(id);
+  await until(async () => expect(await rig.heldBytes(id)).toBe(MIDWAY + KIB));
+
+  file.change({ body: OTHER_VIDEO });
+  file.release();
+  await rig.expectSaved(id, OTHER_VIDEO);
+});
+
 it("downloads a URL's new version instead of saving a failed job's old bytes", async () => {
   const rig = await createRig();
   rig.phone.controls.setFreeBytes(SIZE + SPARE_BYTES);

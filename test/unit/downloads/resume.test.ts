@@ -68,6 +68,7 @@ describe('a resume', () => {
     ['in its opening alone', {}, EDITED_VIDEO],
     ['with no validator', { etag: 'none' }, OTHER_VIDEO],
     ['under an ETag that never changes', { headers: { etag: '"fixed"' } }, OTHER_VIDEO],
+    ['that only a weak ETag shows', { etag: 'weak' }, EDITED_VIDEO],
     ['under rotating ETags', { etag: 'rotating' }, EDITED_VIDEO],
     ['for a longer one', { etag: 'none' }, Buffer.concat([EDITED_VIDEO, VIDEO])],
     ['for one shorter than the bytes held', { etag: 'none' }, mediaBytes('mp4', 10 * KIB, 3)],

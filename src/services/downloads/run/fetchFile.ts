@@ -55,6 +55,8 @@ async function fetchRest(run: Run, file: RemoteFile, held: PartFile): Promise<nu
     if (offset === 0 && answer.status === 200 && (getFileSize(answer) ?? part.size) === part.size)
       break;
     if (!isPieceOf(file, answer, offset)) return null;
+    // Without a validator, only the bytes can show that the file changed between two ranges.
+    if (!file.validator && !(await run.remote.matchesPartFile(file, run.job(), part))) return null;
   }
   return part.size;
 }

@@ -1,6 +1,7 @@
 import { MAX_DOWNLOAD_BYTES, MIB } from '@/constants/limits';
 import type { DownloadJob } from '@/models/downloadJob';
 import type { RemoteFile } from '@/models/link';
+import { isValidIfRange } from '@/models/linkAnswer';
 import { PortError } from '@/ports';
 import { DownloadError } from '../failure';
 import type { PartFile } from '../partFiles';
@@ -49,7 +50,7 @@ export async function transfer(run: Run, file: RemoteFile, part: PartFile): Prom
       url: file.finalUrl,
       to: part.path,
       offset: part.size,
-      headers: resuming && file.validator ? { 'If-Range': file.validator } : {},
+      headers: resuming ? getResumeHeaders(file) : {},
       signal: connection.signal,
       onProgress,
     });
@@ -62,6 +63,10 @@ export async function transfer(run: Run, file: RemoteFile, part: PartFile): Prom
   } finally {
     run.signal.removeEventListener('abort', stop);
   }
+}
+
+function getResumeHeaders({ validator }: RemoteFile): Record<string, string> {
+  return validator && isValidIfRange(validator) ? { 'If-Range': validator } : {};
 }
 
 /** The size to show progress against, or null when none can be believed. */
