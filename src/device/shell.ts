@@ -4,7 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, I18nManager } from 'react-native';
 import type { ShellPort } from '@/ports';
 import { watchForCrashes } from './crashes';
 import { guarded, succeeds } from './errors';
@@ -25,6 +25,8 @@ const remover = (subscription: { remove(): void }) => () => subscription.remove(
 
 export function createShell(): ShellPort {
   onWindow(preventAutoHideAsync);
+  // Safe-area insets are physical. Swapped, they pad the side opposite the cutout in landscape.
+  I18nManager.swapLeftAndRightInRTL(false);
 
   return {
     isForeground: () => AppState.currentState === 'active',

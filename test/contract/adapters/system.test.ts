@@ -88,6 +88,10 @@ describe('the Android adapters', () => {
     expect(await ports.shell.isScreenReaderEnabled()).toBe(enabled);
   });
 
+  it('keep left and right physical on a right-to-left phone', () => {
+    expect(startAndroidPhone().controls.seen.swapsLeftAndRight).toBe(false);
+  });
+
   it('run no reachability test', () => {
     const { ports, controls } = startAndroidPhone();
     ports.connection.subscribe(() => {});

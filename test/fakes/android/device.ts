@@ -75,6 +75,7 @@ const newDevice = (dir: string) => ({
     keptAwake: false,
     windowColor: null as string | null,
     splashHidden: false,
+    swapsLeftAndRight: true,
     reachabilityTests: 0,
   },
 });

@@ -17,4 +17,8 @@ export const AppState = {
 
 export const BackHandler = { addEventListener: listen };
 
+export const I18nManager = {
+  swapLeftAndRightInRTL: (enabled: boolean) => void (device.seen.swapsLeftAndRight = enabled),
+};
+
 export const Linking = { addEventListener: listen };
