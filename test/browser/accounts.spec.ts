@@ -70,3 +70,31 @@ test('forgetting an account keeps its saves, and takes the menu away', async ({ 
   await expect(app.button('All accounts')).toHaveCount(0);
   await expect.poll(phone.galleryNames).toEqual(['home.jpg', 'work.jpg']);
 });
+
+test('adding a folder that is already granted says so', async ({ app, page }) => {
+  await app.start();
+  await app.tab('Settings').click();
+  await app.button('Accounts').click();
+  await app.button('Add a WhatsApp account').click();
+  await app.pickFolder(STANDARD_FOLDER);
+
+  await expect(page.getByRole('status')).toContainText('already one of your accounts');
+  await expect(app.button('Account 2')).toHaveCount(0);
+});
+
+test('a re-grant from Settings is confirmed', async ({ app, page }) => {
+  await app.start();
+  await app.tab('Settings').click();
+  await app.button('Re-grant folder').click();
+  await app.pickFolder();
+
+  await expect(page.getByRole('status')).toContainText('Amberkeep can read the Statuses folder.');
+});
+
+test('Save all new saves only the selected account', async ({ app, page, phone }) => {
+  await app.start({ folders: twoAccounts(phone), allAccounts: false });
+  await app.button('Save all new').click();
+
+  await expect(page.getByText('All saved')).toBeVisible();
+  expect(phone.galleryNames()).toEqual(['home.jpg']);
+});

@@ -1,0 +1,76 @@
+import { expect, test } from '../support';
+import { emulateFontScale } from './fontScale';
+import { findClippedText, findSmallTargets } from './layoutChecks';
+import { createTourContext } from './tourContext';
+import { TOURS } from './tours';
+
+const MIN_TARGET_SIZE = 48;
+
+const CONFIGURATIONS = [
+  { title: 'German at 320 wide', language: 'de', width: 320, fontScale: 1 },
+  { title: 'Arabic at 320 wide', language: 'ar', width: 320, fontScale: 1 },
+  { title: 'English with text at 200%', language: 'en', width: 360, fontScale: 2 },
+] as const;
+
+for (const { title, language, width, fontScale } of CONFIGURATIONS) {
+  test.describe(title, () => {
+    test.use({ viewport: { width, height: 640 } });
+
+    for (const [tourName, runTour] of Object.entries(TOURS)) {
+      test(`no text overflows or is clipped: ${tourName}`, async ({ app, page, phone, web }) => {
+        if (fontScale !== 1) await emulateFontScale(page, fontScale);
+        const context = await createTourContext(
+          { app, page, phone, web },
+          language,
+          async (stateName) => {
+            expect.soft(await page.evaluate(findClippedText), stateName).toEqual([]);
+          },
+        );
+        await runTour(context);
+      });
+    }
+  });
+}
+
+for (const [tourName, runTour] of Object.entries(TOURS)) {
+  test(`every touch target is at least 48 dp: ${tourName}`, async ({ app, page, phone, web }) => {
+    const context = await createTourContext({ app, page, phone, web }, 'en', async (stateName) => {
+      expect.soft(await page.evaluate(findSmallTargets, MIN_TARGET_SIZE), stateName).toEqual([]);
+    });
+    await runTour(context);
+  });
+}
+
+test.describe('the layout checks', () => {
+  for (const [expectedFault, css] of [
+    ['truncated', 'width: 10px; white-space: nowrap; overflow: hidden'],
+    ['wraps inside', 'width: 10px'],
+    ['overflows', 'transform: translateX(400px)'],
+  ]) {
+    test(`report "${expectedFault}" for text styled with ${css}`, async ({ app, page }) => {
+      await app.open();
+      await page.getByText('Skip').evaluate(({ style }, rules) => (style.cssText += rules), css);
+
+      expect(await page.evaluate(findClippedText)).toEqual([
+        expect.stringContaining(expectedFault),
+      ]);
+    });
+  }
+
+  test('report a target below the minimum size', async ({ app, page }) => {
+    await app.open();
+    await app.button('Skip').evaluate(({ style }) => style.setProperty('max-width', '40px'));
+
+    expect(await page.evaluate(findSmallTargets, MIN_TARGET_SIZE)).toEqual([
+      expect.stringContaining('"Skip" is 40 x'),
+    ]);
+  });
+
+  test('scale text up to its maxFontSizeMultiplier', async ({ app, page }) => {
+    await emulateFontScale(page, 2);
+    await app.open();
+
+    await expect(page.getByText('Choose folder')).toHaveCSS('font-size', '32px');
+    await expect(page.getByRole('heading', { name: 'Amberkeep' })).toHaveCSS('font-size', '41.6px');
+  });
+});
