@@ -42,7 +42,6 @@ export function Dialog({
           <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              style={styles.dialogScroller}
               contentContainerStyle={styles.dialogBody}
             >
               <Label role="heading" variant="heading">

@@ -21,8 +21,6 @@ export const useStyleSheet = themedStyles((colors) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colors.raised,
   },
-  // With ScrollView's default flexGrow, Yoga would stretch the dialog to the screen's height.
-  dialogScroller: { flexGrow: 0 },
   dialogBody: { gap: 12, padding: SPACE.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
   button: { flexGrow: 1 },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { useSetting } from '@/hooks/settings';
 import {
@@ -10,7 +10,7 @@ import {
 } from '@/hooks/statuses';
 import { styles } from './styles';
 
-/** What stands between the user and their statuses, for as long as it does. */
+/** Alerts for a lost grant, a failed listing and a failed autosave, each shown until resolved. */
 export function StatusNotices({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
   const { regrant } = useFolderActions();
@@ -24,7 +24,7 @@ export function StatusNotices({ onRetry }: { onRetry(): void }) {
 
   const retry = { label: t('common.retry'), onPress: onRetry };
   return (
-    <ScrollView style={styles.notices} contentContainerStyle={styles.content}>
+    <View style={styles.notices}>
       {lost && (
         <Notice
           icon="folder-open-outline"
@@ -49,6 +49,6 @@ export function StatusNotices({ onRetry }: { onRetry(): void }) {
           action={unreadable ? undefined : retry}
         />
       )}
-    </ScrollView>
+    </View>
   );
 }

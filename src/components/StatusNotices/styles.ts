@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 
 export const styles = StyleSheet.create({
-  // Large text must still leave room for the grid.
-  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
-  content: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+  // The padding of a grid cell, which aligns the notices with the tiles.
+  notices: { gap: SPACE.sm, padding: 3, paddingBottom: SPACE.sm },
 });

@@ -56,7 +56,6 @@ export function StatusesScreen() {
         />
         <SaveAllNew hidden={selecting} />
       </View>
-      <StatusNotices onRetry={refresh} />
       <MediaGrid
         items={shown}
         Tile={StatusTile}
@@ -67,6 +66,7 @@ export function StatusesScreen() {
         onOpen={({ uri }) =>
           navigation.navigate('StatusPreview', { uris: shown.map(statusKey), uri })
         }
+        header={<StatusNotices onRetry={refresh} />}
         empty={<StatusesEmpty kind={kind} />}
       />
       {selecting && <SelectedStatusActions selection={selection} />}
