@@ -42,3 +42,6 @@ jest.mock('expo-video', () => {
   }
   return { VideoView: 'VideoView', useVideoPlayer: () => useState(createPlayer)[0] };
 });
+
+// The preset's ImageLoader mock takes a callback, but React Native 0.86 expects a promise from it.
+require('react-native').Image.getSize = (_uri, onSuccess) => onSuccess(1080, 1920);
