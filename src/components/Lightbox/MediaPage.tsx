@@ -1,13 +1,11 @@
 import { Image, type ImageLoadEventData } from 'expo-image';
 import { VideoView } from 'expo-video';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
-import { EmptyState } from '@/components/EmptyState';
-import { useAnnouncement } from '@/hooks/accessibility';
 import { useImageProps, type Playback, type Size } from '@/hooks/media';
 import type { MediaFile } from '@/models/media';
+import { DecodeFailure } from './DecodeFailure';
 import { styles } from './styles';
 import { Zoomable } from './Zoomable';
 
@@ -23,13 +21,10 @@ interface MediaPageProps {
 }
 
 export function MediaPage({ file, frame, transient, playback, ...zoom }: MediaPageProps) {
-  const { t } = useTranslation();
   const { imageProps, onError, failed: imageFailed } = useImageProps(file, transient);
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   const isVideo = file.kind === 'video';
   const failed = isVideo ? playback?.failed : imageFailed;
-  const failureTitle = t(`media.undecodable.${file.kind}`);
-  useAnnouncement(failed && playback ? failureTitle : null);
 
   // Only the first load counts: a resize reloads the image, and its rounded size could resize again.
   function handleLoad({ source }: ImageLoadEventData) {
@@ -39,9 +34,7 @@ export function MediaPage({ file, frame, transient, playback, ...zoom }: MediaPa
   return (
     <Zoomable {...zoom} enabled={playback !== null && !failed}>
       {failed ? (
-        <View role="alert" style={[frame, styles.failure]}>
-          <EmptyState drawing="broken" title={failureTitle} text={t('media.undecodable.why')} />
-        </View>
+        <DecodeFailure kind={file.kind} frame={frame} isCurrent={playback !== null} />
       ) : (
         <View
           accessible

@@ -11,8 +11,13 @@ export const styles = StyleSheet.create({
   // The native video view ignores its own pointerEvents, and would dispatch each touch twice.
   media: { pointerEvents: 'box-only' },
   video: { position: 'absolute', width: '100%', height: '100%' },
-  // Keeps the message clear of the Previous and Next buttons.
-  failure: { paddingHorizontal: SPACE.xl },
+  failure: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    // Clears the Previous and Next buttons.
+    paddingHorizontal: TOUCH_TARGET + SPACE.sm,
+  },
 
   bar: { position: 'absolute', zIndex: 1, width: '100%', backgroundColor: BAR_GROUND },
   topBar: { top: 0 },

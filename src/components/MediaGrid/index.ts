@@ -1,1 +1,2 @@
 export * from './MediaGrid';
+export { SIDE_PADDING } from './styles';

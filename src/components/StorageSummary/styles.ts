@@ -14,5 +14,6 @@ export const useStyleSheet = themedStyles((colors) => ({
   image: { backgroundColor: colors.accent },
   video: { backgroundColor: colors.good },
   partial: { backgroundColor: colors.inkSoft },
-  free: { backgroundColor: colors.line },
+  // 35% opacity: `line` is almost invisible on a dark card.
+  free: { backgroundColor: `${colors.inkSoft}59` },
 }));

@@ -1,12 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/hooks/app';
 import type { LibraryQuery } from '@/models/library';
 import type { SavedMedia } from '@/models/savedMedia';
 
-const NOTHING: readonly SavedMedia[] = [];
-const ignoreChanges = () => () => {};
+const NO_ITEMS: readonly SavedMedia[] = [];
 
 export const idOf = (media: SavedMedia) => media.id;
 
@@ -16,10 +15,13 @@ export function useLibraryLoaded(): boolean {
   return useStore(library.store, (state) => state.loaded);
 }
 
-/** Follows the library only while the screen shows, so that saving elsewhere pays nothing for it. */
-export function useLibraryAnswer<Answer>(ask: () => Answer): Answer {
-  const { store } = useApp().library;
-  return useSyncExternalStore(useIsFocused() ? store.subscribe : ignoreChanges, ask);
+/** Keeps the last value while the screen is unfocused, so a save elsewhere costs it nothing. */
+export function useLibrarySelector<Value>(select: () => Value): Value {
+  const isFocused = useIsFocused();
+  const currentValue = useStore(useApp().library.store, () => (isFocused ? select() : null));
+  const [lastValue, setLastValue] = useState(select);
+  if (currentValue !== null && currentValue !== lastValue) setLastValue(currentValue);
+  return currentValue ?? lastValue;
 }
 
 /** Start-up reads the newest records first, and they are a correct prefix of only this query. */
@@ -30,7 +32,7 @@ export function useLibraryItems(query: LibraryQuery) {
   const { library } = useApp();
   const loaded = useLibraryLoaded();
   const canQuery = loaded || isNewestFirstQuery(query);
-  return { loaded, items: useLibraryAnswer(() => (canQuery ? library.query(query) : NOTHING)) };
+  return { loaded, items: useLibrarySelector(() => (canQuery ? library.query(query) : NO_ITEMS)) };
 }
 
 /**
@@ -42,7 +44,7 @@ export function usePreviewItems(id: string, query?: LibraryQuery): readonly Save
   const [items, setItems] = useState(() => {
     if (query) return library.query(query);
     const media = library.find(id);
-    return media ? [media] : NOTHING;
+    return media ? [media] : NO_ITEMS;
   });
 
   useEffect(

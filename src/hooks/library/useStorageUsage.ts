@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 import { MINUTE_MS } from '@/constants/limits';
 import { useApp, useNow } from '@/hooks/app';
 import { selectPartialBytes } from '@/stores/downloads';
-import { useLibraryAnswer, useLibraryLoaded } from './useLibraryItems';
+import { useLibraryLoaded, useLibrarySelector } from './useLibraryItems';
 
-export const useLibraryTotals = () => useLibraryAnswer(useApp().library.totals);
+export const useLibraryTotals = () => useLibrarySelector(useApp().library.totals);
 
 /** `freeBytes` is null while the system has not told it. */
 export function useStorageUsage() {

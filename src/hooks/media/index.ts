@@ -4,6 +4,7 @@ export * from './useDismissGesture';
 export * from './useFadingControls';
 export * from './useGridScroll';
 export * from './useImageProps';
+export * from './useIsShortWindow';
 export * from './useMeasuredSize';
 export * from './usePaging';
 export * from './usePixelSize';

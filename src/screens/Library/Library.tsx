@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { EXTRAS_HEIGHT } from '@/components/ActionBar';
 import { IconButton } from '@/components/IconButton';
 import { MediaGrid } from '@/components/MediaGrid';
@@ -9,11 +9,12 @@ import { MediaTile, type TileProps } from '@/components/MediaTile';
 import { Screen, TopBar } from '@/components/Screen';
 import { SelectionHeader } from '@/components/SelectionHeader';
 import { idOf, useLibraryItems, useLibraryQuery, type LibraryScreenProps } from '@/hooks/library';
-import { useIsSelecting, useMultiSelect } from '@/hooks/media';
+import { useIsSelecting, useIsShortWindow, useMultiSelect } from '@/hooks/media';
 import { fileOf, type SavedMedia } from '@/models/savedMedia';
 import { Filters } from './Filters';
 import { NothingHere } from './NothingHere';
 import { SelectionActions } from './SelectionActions';
+import { styles } from './styles';
 
 const getSaveTime = (media: SavedMedia) => media.createdAt;
 
@@ -36,12 +37,24 @@ export function LibraryScreen(props: LibraryScreenProps) {
   const { loaded, items } = useLibraryItems(query);
   const selection = useMultiSelect(items, idOf);
   const selecting = useIsSelecting(selection);
+  // In a short window, fixed filters would leave no height for the grid.
+  const filtersScroll = useIsShortWindow();
 
   // The search field keeps focus, so its keyboard would cover the viewer or the action bar.
   useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
   useEffect(() => {
     if (selecting) Keyboard.dismiss();
   }, [selecting]);
+
+  const filters = (
+    <Filters
+      filter={filter}
+      options={options}
+      resultCount={items.length}
+      onFilterChange={changeFilter}
+      onOptionsChange={changeOptions}
+    />
+  );
 
   return (
     <Screen>
@@ -63,13 +76,7 @@ export function LibraryScreen(props: LibraryScreenProps) {
           />
         </TopBar>
       )}
-      <Filters
-        filter={filter}
-        options={options}
-        resultCount={items.length}
-        onFilterChange={changeFilter}
-        onOptionsChange={changeOptions}
-      />
+      {!filtersScroll && filters}
       <MediaGrid
         items={items}
         Tile={SavedTile}
@@ -79,6 +86,7 @@ export function LibraryScreen(props: LibraryScreenProps) {
         scrollKey={query}
         extraBottomPadding={selecting ? EXTRAS_HEIGHT : 0}
         onOpen={({ id }) => navigation.navigate('LibraryPreview', { id, query })}
+        header={filtersScroll ? <View style={styles.gridHeader}>{filters}</View> : null}
         empty={<NothingHere loaded={loaded} filter={query} onChange={changeFilter} />}
       />
       {selecting && <SelectionActions selection={selection} />}

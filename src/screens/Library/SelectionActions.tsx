@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { getSavedDetails, useInfoSheet } from '@/components/MediaInfo';
 import { SavedActions } from '@/components/SavedActions';
+import { useIsLargeText } from '@/hooks/accessibility';
 import { useRename } from '@/hooks/library';
 import { useAllSelected, useOnlySelected, useSelectedCount, type Selection } from '@/hooks/media';
 import type { SavedMedia } from '@/models/savedMedia';
@@ -11,24 +13,28 @@ function SingleItemActions({ media, onDone }: { media: SavedMedia; onDone(): voi
   const { t } = useTranslation();
   const rename = useRename();
   const showInfo = useInfoSheet();
+  const isLargeText = useIsLargeText();
 
-  return (
-    <>
-      <Button
-        compact
-        variant="quiet"
-        icon="create-outline"
-        label={t('common.rename')}
-        onPress={async () => (await rename(media)) && onDone()}
-      />
-      <Button
-        compact
-        variant="quiet"
-        icon="information-circle-outline"
-        label={t('common.info')}
-        onPress={() => showInfo(getSavedDetails(media))}
-      />
-    </>
+  async function renameMedia() {
+    if (await rename(media)) onDone();
+  }
+
+  const actions = [
+    { icon: 'create-outline', label: t('common.rename'), onPress: renameMedia },
+    {
+      icon: 'information-circle-outline',
+      label: t('common.info'),
+      onPress: () => showInfo(getSavedDetails(media)),
+    },
+  ] as const;
+
+  // Large labels would wrap to a second line, which covers the last row of the grid.
+  return actions.map((action) =>
+    isLargeText ? (
+      <IconButton key={action.icon} {...action} />
+    ) : (
+      <Button key={action.icon} compact variant="quiet" {...action} />
+    ),
   );
 }
 

@@ -1,7 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { SIDE_PADDING } from '@/components/MediaGrid';
 import { SPACE } from '@/constants/theme';
 
 export const styles = StyleSheet.create({
+  // The filters have their own padding.
+  gridHeader: { marginHorizontal: -SIDE_PADDING },
   tools: {
     flexDirection: 'row',
     alignItems: 'center',

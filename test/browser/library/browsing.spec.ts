@@ -140,3 +140,21 @@ test('a pinch changes the column count between 2 and 5', async ({ app, library }
   await expect.poll(getColumnCount).toBe(5);
   await library.expectStoredSettings({ columns: 5 });
 });
+
+test.describe('in landscape', () => {
+  test.use({ viewport: { width: 740, height: 360 } });
+
+  test('the filters scroll with the grid', async ({ library }) => {
+    await library.openWithFiles(['a.jpg']);
+    await library.grid.evaluate((grid) => void (grid.scrollTop = grid.scrollHeight));
+    await expect(library.searchField).not.toBeInViewport();
+    await expect(library.getTile('a.jpg')).toBeInViewport();
+  });
+
+  test('the search field keeps focus while the results change', async ({ library }) => {
+    await library.openWithFiles(['cat.jpg', 'dog.jpg']);
+    await library.searchField.pressSequentially('cats');
+    await library.expectNames([]);
+    await expect(library.searchField).toBeFocused();
+  });
+});

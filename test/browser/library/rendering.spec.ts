@@ -151,3 +151,23 @@ test('a rescan re-renders no tile of an unchanged status', async ({ app, phone }
   await expect(app.tab('Videos')).toHaveAccessibleName(/1/);
   expect(await countTileRenders()).toBe(0);
 });
+
+test('a hidden Library does not render new files until it is focused', async ({
+  app,
+  page,
+  phone,
+  library,
+}) => {
+  phone.addStatus({ name: 'new.jpg' });
+  await library.openWithFiles([{ name: 'old.jpg', ageMs: HOUR_MS }]);
+  await app.tab('Statuses').click();
+  await app.button('Save all new').click();
+  await expect(page.getByTestId('saved-badge')).toBeVisible();
+  await library.getTile('new.jpg').click();
+  await app.button('Back').click();
+  // One tile in Statuses and one in the hidden Library.
+  await expect(page.getByTestId('media-tile')).toHaveCount(2);
+
+  await app.tab('Library').click();
+  await library.expectNames(['new.jpg', 'old.jpg']);
+});
