@@ -108,6 +108,14 @@ test.describe('with Arabic as the system language', () => {
     expect(await getVisualOrder(page.getByText('https://'), 'https://')).toBe('https://');
   });
 
+  test('.Statuses is drawn with its dot on the left', async ({ app, page }) => {
+    await app.open();
+    await app.button(arabic.accounts.findFolder).click();
+
+    const helpText = page.getByText(/\.Statuses.+/);
+    expect(await getVisualOrder(helpText, '.Statuses')).toBe('.Statuses');
+  });
+
   test('a file name inside a message keeps its order', async ({ app, page, phone }) => {
     phone.addToGallery({ name: 'photo.jpg' });
     await app.start();
