@@ -35,5 +35,3 @@ export function createTimeSlicer(shell: ForegroundPort): () => Promise<void> {
     stepStart = sliceStart;
   };
 }
-
-export { createTimeSlicer as createBreather };
