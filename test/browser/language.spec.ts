@@ -112,7 +112,8 @@ test.describe('with Arabic as the system language', () => {
     await app.open();
     await app.button(arabic.accounts.findFolder).click();
 
-    const helpText = page.getByText(/\.Statuses.+/);
+    const [leadingText] = arabic.help.hidden.text.split('.Statuses');
+    const helpText = page.getByText(leadingText);
     expect(await getVisualOrder(helpText, '.Statuses')).toBe('.Statuses');
   });
 
