@@ -41,6 +41,21 @@ test('Link lists only the three downloads that finished last', async ({
   await expect(page.getByTestId('job')).toHaveText([/c\.jpg/, /b\.jpg/, /trip\.mp4/]);
 });
 
+test('Download does not move, so a double tap cannot hit Cancel', async ({
+  app,
+  web,
+  linkScreen,
+}) => {
+  await linkScreen.openScreen();
+  await linkScreen.checkLink(web.serve('/trip.mp4', STALLED_VIDEO).url);
+  await expect(app.button('Download')).toBeEnabled();
+  const boundsBeforeTap = await app.button('Download').boundingBox();
+
+  await app.button('Download').dblclick();
+  await expect(linkScreen.getJob('trip.mp4')).toContainText('50%');
+  await expect.poll(() => app.button('Download').boundingBox()).toEqual(boundsBeforeTap);
+});
+
 test('a new download is announced', async ({ page, web, linkScreen }) => {
   await linkScreen.openScreen();
   await linkScreen.downloadLink(web.serve('/trip.mp4', STALLED_VIDEO).url);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
+import { Label } from '@/components/Label';
 import { LinkVerdict } from '@/components/LinkVerdict';
 import { useIsLargeText } from '@/hooks/accessibility';
 import { useLink, useLinkActions, useOnline, useRefusalText } from '@/hooks/links';
@@ -34,7 +35,11 @@ export function LinkForm() {
           onSubmitEditing={check}
           trailing={<PasteButton iconOnly={text !== '' || isLargeText} onPress={paste} />}
         />
-        {result && <LinkVerdict check={result} />}
+        {result?.reason === 'web-page' && (
+          <Label variant="small" tone="inkSoft">
+            {t('link.webPageAdvice')}
+          </Label>
+        )}
       </View>
       <View style={styles.buttons}>
         <Button
@@ -55,6 +60,8 @@ export function LinkForm() {
           style={styles.button}
         />
       </View>
+      {/* Below the buttons: if Download moved, a double tap could hit the new job's Cancel. */}
+      {result && <LinkVerdict check={result} />}
     </View>
   );
 }

@@ -63,13 +63,6 @@ export function LinkVerdict({ check }: { check: LinkCheck }) {
   const getRefusalText = useRefusalText();
 
   if (check.available) return <FileCard {...check.offer} />;
-  if (check.reason === 'web-page') {
-    return (
-      <Label variant="small" tone="inkSoft">
-        {t('link.webPageAdvice')}
-      </Label>
-    );
-  }
   if (check.kind === 'invalid') return null;
   return (
     <ResultCard

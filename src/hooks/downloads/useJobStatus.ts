@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/limits';
+import { SECOND_MS } from '@/constants/limits';
 import { useNow } from '@/hooks/app';
 import { useFormats } from '@/hooks/language';
 import { getRequiredFreeBytes, type DownloadJob, type JobPhase } from '@/models/downloadJob';
 import { NETWORK_FAILURES } from '@/models/downloadMachine';
 import { isLinkProblem } from '@/models/link';
+import { roundTimeLeft } from '@/models/timeLeft';
 import { useJobMedia, useJobSpeed } from './useJobs';
 
 /** Returns one line on what `job` is doing, or why it is not running. */
@@ -14,16 +15,12 @@ export function useJobStatus(job: DownloadJob, phase: Exclude<JobPhase, 'retryin
   const bytesPerSecond = useJobSpeed(job.id);
   const { gone } = useJobMedia(job);
 
-  /** `formats.span` alone rounds down to one unit, which shows 119 minutes as "1 h". */
   function formatTimeLeft(durationMs: number): string {
-    if (durationMs < MINUTE_MS) return formats.span(Math.max(SECOND_MS, durationMs));
-    const roundedMs = Math.round(durationMs / MINUTE_MS) * MINUTE_MS;
-    const remainderMs = roundedMs % HOUR_MS;
-    if (roundedMs < HOUR_MS || roundedMs >= DAY_MS || remainderMs === 0)
-      return formats.span(roundedMs);
+    const { totalMs, extraMinutesMs } = roundTimeLeft(durationMs);
+    if (extraMinutesMs === 0) return formats.span(totalMs);
     return t('downloads.hoursAndMinutes', {
-      hours: formats.span(roundedMs),
-      minutes: formats.span(remainderMs),
+      hours: formats.span(totalMs),
+      minutes: formats.span(extraMinutesMs),
     });
   }
 
