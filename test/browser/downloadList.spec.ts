@@ -41,18 +41,20 @@ test('Link lists only the three downloads that finished last', async ({
   await expect(page.getByTestId('job')).toHaveText([/c\.jpg/, /b\.jpg/, /trip\.mp4/]);
 });
 
-test('Download does not move, so a double tap cannot hit Cancel', async ({
+test('Download does not move, so a double tap hits no other control', async ({
   app,
+  phone,
   web,
   linkScreen,
 }) => {
-  await linkScreen.openScreen();
+  phone.controls.setConnection('mobile');
+  await linkScreen.openScreen({ wifiOnly: true });
   await linkScreen.checkLink(web.serve('/trip.mp4', STALLED_VIDEO).url);
   await expect(app.button('Download')).toBeEnabled();
   const boundsBeforeTap = await app.button('Download').boundingBox();
 
   await app.button('Download').dblclick();
-  await expect(linkScreen.getJob('trip.mp4')).toContainText('50%');
+  await expect(linkScreen.getJob('trip.mp4')).toContainText('Waiting for Wi-Fi');
   await expect.poll(() => app.button('Download').boundingBox()).toEqual(boundsBeforeTap);
 });
 

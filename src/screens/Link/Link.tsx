@@ -28,8 +28,8 @@ export function LinkScreen() {
       </TopBar>
       {/* A new key scrolls back up to the field when a link is shared in. */}
       <Page key={sharedInCount} clearance={clearance}>
-        <NetworkNotice />
         <LinkForm />
+        <NetworkNotice />
         <CurrentJobs />
         <Notice tone="plain" icon="hand-left-outline" text={t('common.responsibility')} />
       </Page>
