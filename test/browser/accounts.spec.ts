@@ -98,3 +98,18 @@ test('Save all new saves only the selected account', async ({ app, page, phone }
   await expect(page.getByText('All saved')).toBeVisible();
   expect(phone.galleryNames()).toEqual(['home.jpg']);
 });
+
+test('Retry after a render error does not reopen the account sheet', async ({
+  app,
+  page,
+  phone,
+}) => {
+  await app.start({ folders: twoAccounts(phone), allAccounts: true });
+  await app.button('All accounts').click();
+  await page.getByRole('dialog').waitFor();
+  await app.crashRender();
+  await app.button('Retry').click();
+
+  await expectTiles(app, ['work.jpg', 'home.jpg']);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -159,3 +159,19 @@ test('a file that cannot be decoded has a placeholder, and Preview says so', asy
     await app.back();
   }
 });
+
+test('in landscape the edition switch and tabs scroll with the grid', async ({
+  app,
+  page,
+  phone,
+}) => {
+  for (let index = 0; index < 30; index++) phone.addStatus();
+  await page.setViewportSize({ width: 740, height: 360 });
+  await app.start();
+  await app.tiles.first().waitFor();
+  await app.tab('Images').hover();
+
+  await page.mouse.wheel(0, 200);
+
+  await expect(app.tab('Images')).not.toBeInViewport();
+});

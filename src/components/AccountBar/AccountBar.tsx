@@ -43,7 +43,12 @@ export function AccountBar() {
           onPress={openMenu}
           style={[styles.account, isLargeText && styles.accountOnOwnLine]}
         >
-          <Label variant="smallStrong" numberOfLines={2} style={styles.name}>
+          <Label
+            variant="smallStrong"
+            centered={!isLargeText}
+            numberOfLines={2}
+            style={styles.name}
+          >
             {selectedAccount?.name ?? t('accounts.all')}
           </Label>
           <Icon name="chevron-down" size={16} />

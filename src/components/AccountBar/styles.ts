@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '@/constants/theme';
 
 export const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, paddingHorizontal: SPACE.md },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   editions: { flexBasis: 176, flexGrow: 1, maxWidth: 400 },
   fullWidth: { flexBasis: '100%' },
   account: {

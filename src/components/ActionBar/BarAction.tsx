@@ -1,15 +1,15 @@
 import { Icon, type IconName } from '@/components/Icon';
-import { Label } from '@/components/Label';
+import { BarLabel } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
 import { useStyleSheet } from './styles';
 
-const INK = { plain: 'ink', accent: 'accentInk', good: 'good', danger: 'bad' } as const;
+const TEXT_TONES = { plain: 'ink', accent: 'accentInk', good: 'good', danger: 'bad' } as const;
 
 interface BarActionProps {
   icon: IconName;
   label: string;
   onPress(): void;
-  tone?: keyof typeof INK;
+  tone?: keyof typeof TEXT_TONES;
   disabled?: boolean;
   /** Makes it a toggle button. */
   pressed?: boolean;
@@ -36,10 +36,8 @@ export function BarAction({
       onPress={() => onPress()}
       style={styles.action}
     >
-      <Icon name={icon} tone={INK[tone]} />
-      <Label variant="captionStrong" tone={INK[tone]} centered maxFontSizeMultiplier={1.3}>
-        {label}
-      </Label>
+      <Icon name={icon} tone={TEXT_TONES[tone]} />
+      <BarLabel tone={TEXT_TONES[tone]}>{label}</BarLabel>
     </Tappable>
   );
 }

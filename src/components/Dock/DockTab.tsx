@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
-import { Label } from '@/components/Label';
+import { BarLabel, Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
 import { useFormats } from '@/hooks/language';
 import type { TabRoutes } from '@/models/routes';
@@ -47,14 +47,7 @@ export function DockTab({ name, active, badge, onPress }: DockTabProps) {
           </View>
         )}
       </View>
-      <Label
-        variant={active ? 'captionStrong' : 'caption'}
-        tone={tone}
-        centered
-        maxFontSizeMultiplier={1.3}
-      >
-        {title}
-      </Label>
+      <BarLabel tone={tone}>{title}</BarLabel>
     </Tappable>
   );
 }

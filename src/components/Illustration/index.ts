@@ -1,2 +1,3 @@
+export * from './HeroIllustration';
 export { Illustration } from './Illustration';
 export type { IllustrationName } from './drawings';

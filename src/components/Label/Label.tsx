@@ -5,7 +5,7 @@ import { useLook } from '@/hooks/theme';
 
 // Large type needs less enlargement than body text, as in Android 14's non-linear font scaling.
 const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_STYLES, number>> = {
-  display: 1.3,
+  display: 1,
   title: 1.3,
   heading: 1.7,
 };
@@ -22,6 +22,9 @@ export function Label({ variant = 'body', tone = 'ink', centered, style, ...text
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      // Together these hyphenate a word only when it is wider than the line.
+      textBreakStrategy="simple"
+      android_hyphenationFrequency="normal"
       {...text}
       style={[
         TEXT_STYLES[variant],

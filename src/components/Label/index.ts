@@ -1,1 +1,2 @@
+export * from './BarLabel';
 export * from './Label';

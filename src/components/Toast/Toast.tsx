@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { ProgressBar } from '@/components/ProgressBar';
-import { LOOKS } from '@/constants/theme';
+import { LOOKS, SPACE } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/accessibility';
 import { useApp } from '@/hooks/app';
 import { useDockClearance, useToast } from '@/hooks/overlay';
@@ -49,7 +50,14 @@ export function Toast() {
   const message = useStore(useApp().chrome, (state) => state.toast);
   const { hide } = useToast();
   const inverseLook = useLook().scheme === 'dark' ? LOOKS.light : LOOKS.dark;
-  const bottom = Math.max(useDockClearance(), useSafeAreaInsets().bottom + MIN_BOTTOM_OFFSET);
+  const dockClearance = useDockClearance();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottom = Math.max(
+    dockClearance,
+    insets.bottom + MIN_BOTTOM_OFFSET,
+    keyboardHeight + SPACE.md,
+  );
 
   useEffect(() => {
     if (!message || message.progress !== undefined) return;

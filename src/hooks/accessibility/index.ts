@@ -1,2 +1,3 @@
 export * from './useAnnouncement';
+export * from './useHeightClass';
 export * from './useIsLargeText';

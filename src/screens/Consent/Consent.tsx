@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ConsentSwitches } from '@/components/ConsentSwitches';
-import { Illustration } from '@/components/Illustration';
+import { HeroIllustration } from '@/components/Illustration';
 import { Label } from '@/components/Label';
 import { Notice } from '@/components/Notice';
 import { Footer, Page, Screen, TopBar } from '@/components/Screen';
@@ -21,7 +21,7 @@ export function ConsentScreen() {
       <TopBar back title={t('consent.title')} />
       <Page>
         <View style={styles.drawing}>
-          <Illustration name="privacy" />
+          <HeroIllustration name="privacy" />
         </View>
         <Label tone="inkSoft" centered>
           {t('consent.intro')}

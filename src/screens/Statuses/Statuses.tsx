@@ -14,6 +14,7 @@ import { SelectedStatusActions } from '@/components/StatusActions';
 import { StatusesEmpty } from '@/components/StatusesEmpty';
 import { StatusNotices } from '@/components/StatusNotices';
 import { StatusTile } from '@/components/StatusTile';
+import { useHeightClass } from '@/hooks/accessibility';
 import { useIsSelecting, useMultiSelect } from '@/hooks/media';
 import { useRefresh, useShownFolders, useStatusGrids } from '@/hooks/statuses';
 import type { MediaKind } from '@/models/media';
@@ -29,24 +30,12 @@ export function StatusesScreen() {
   const grids = useStatusGrids();
   const selection = useMultiSelect(grids.all, statusKey);
   const selecting = useIsSelecting(selection);
-  const shown = grids[kind];
+  const visibleItems = grids[kind];
+  // In a compact window, pinned controls would leave too little room for the grid.
+  const pinsControls = useHeightClass() !== 'compact';
 
-  return (
-    <Screen>
-      {selecting ? (
-        <SelectionHeader selection={selection} items={shown} />
-      ) : (
-        <TopBar title={t('tabs.Statuses')}>
-          <HideSaved />
-          <IconButton
-            icon="checkmark-circle-outline"
-            label={t('media.select')}
-            disabled={shown.length === 0}
-            onPress={selection.start}
-          />
-          <IconButton icon="refresh-outline" label={t('statuses.refresh')} onPress={refresh} />
-        </TopBar>
-      )}
+  const controls = (
+    <>
       <AccountBar />
       <View style={styles.tabRow}>
         <KindTabs
@@ -56,17 +45,42 @@ export function StatusesScreen() {
         />
         <SaveAllNew hidden={selecting} />
       </View>
+    </>
+  );
+
+  return (
+    <Screen>
+      {selecting ? (
+        <SelectionHeader selection={selection} items={visibleItems} />
+      ) : (
+        <TopBar title={t('tabs.Statuses')}>
+          <HideSaved />
+          <IconButton
+            icon="checkmark-circle-outline"
+            label={t('media.select')}
+            disabled={visibleItems.length === 0}
+            onPress={selection.start}
+          />
+          <IconButton icon="refresh-outline" label={t('statuses.refresh')} onPress={refresh} />
+        </TopBar>
+      )}
+      {pinsControls && <View style={styles.pinnedHeader}>{controls}</View>}
       <MediaGrid
-        items={shown}
+        items={visibleItems}
         Tile={StatusTile}
         selection={selection}
         scrollKey={[kind, ...folders.map(({ uri }) => uri)].join()}
         refreshing={refreshing}
         onRefresh={refresh}
         onOpen={({ uri }) =>
-          navigation.navigate('StatusPreview', { uris: shown.map(statusKey), uri })
+          navigation.navigate('StatusPreview', { uris: visibleItems.map(statusKey), uri })
         }
-        header={<StatusNotices onRetry={refresh} />}
+        header={
+          <View style={styles.listHeader}>
+            {!pinsControls && controls}
+            <StatusNotices onRetry={refresh} />
+          </View>
+        }
         empty={<StatusesEmpty kind={kind} />}
       />
       {selecting && <SelectedStatusActions selection={selection} />}
