@@ -52,6 +52,15 @@ describe('the image cache', () => {
     expect(getCachePolicy()).toBe('memory');
   });
 
+  it('is cleared on disk when a video is deleted', async () => {
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+    await openVideo();
+    await pressControl('button', 'Delete');
+    await screen.findByText('Delete this file?');
+    await pressControl('button', 'Delete');
+    await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
+  });
+
   it('is bypassed for a photo that was edited in the Gallery', async () => {
     await openLibraryWith('edited.jpg');
     const initialImage = screen.UNSAFE_getByType(Image).instance;

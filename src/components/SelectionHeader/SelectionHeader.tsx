@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { useAnnouncement, useIsLargeText } from '@/hooks/accessibility';
 import { useBack } from '@/hooks/app';
 import { useSelectedCount, type Selection } from '@/hooks/media';
-import { getTopBarHeight, styles } from './styles';
+import { styles } from './styles';
 
 interface SelectionHeaderProps<T> {
   selection: Selection<T>;
@@ -17,7 +17,6 @@ interface SelectionHeaderProps<T> {
 /** Replaces a screen's `TopBar` during selection. Back then clears the selection. */
 export function SelectionHeader<T>({ selection, items }: SelectionHeaderProps<T>) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const countText = t('media.selected', { count: useSelectedCount(selection) });
   useAnnouncement(countText);
@@ -30,7 +29,7 @@ export function SelectionHeader<T>({ selection, items }: SelectionHeaderProps<T>
   };
 
   return (
-    <View style={[styles.header, { minHeight: getTopBarHeight(fontScale) }]}>
+    <View style={styles.header}>
       <IconButton icon="close" label={t('media.stopSelecting')} onPress={selection.clear} />
       <Label role="heading" variant="heading" maxFontSizeMultiplier={1.3} style={styles.count}>
         {countText}

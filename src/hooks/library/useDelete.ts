@@ -1,13 +1,14 @@
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { useApp } from '@/hooks/app';
 import { useDialogs, useToast } from '@/hooks/overlay';
 import type { SavedMedia } from '@/models/savedMedia';
 import { idOf } from './useLibraryItems';
 
-const ENDINGS = ['removed', 'alreadyGone', 'failed'] as const;
+const OUTCOMES = ['removed', 'alreadyGone', 'failed'] as const;
 const PROGRESS_STEPS = 50;
 
-/** Confirms once, then deletes. What could not be deleted stays in the library, and selected. */
+/** Confirms once, then deletes. Items that fail stay in the library and in the selection. */
 export function useDelete(): (items: readonly SavedMedia[]) => Promise<void> {
   const { t } = useTranslation();
   const { library } = useApp();
@@ -24,13 +25,16 @@ export function useDelete(): (items: readonly SavedMedia[]) => Promise<void> {
     });
     if (!confirmed) return;
 
-    const summary = await library.remove(items.map(idOf), (done) => {
-      if (done < count && done % Math.ceil(count / PROGRESS_STEPS) === 0) {
-        toast.show({ text: t('library.deleting'), progress: done / count });
+    const summary = await library.remove(items.map(idOf), (doneCount) => {
+      if (doneCount < count && doneCount % Math.ceil(count / PROGRESS_STEPS) === 0) {
+        toast.show({ text: t('library.deleting'), progress: doneCount / count });
       }
     });
-    const sentences = ENDINGS.filter((ending) => summary[ending] > 0).map((ending) =>
-      t(`library.${ending}`, { count: summary[ending] }),
+    // A frame of each video is cached on disk, and expo-image cannot evict a single entry.
+    if (items.some(({ kind }) => kind === 'video')) void Image.clearDiskCache();
+
+    const sentences = OUTCOMES.filter((outcome) => summary[outcome] > 0).map((outcome) =>
+      t(`library.${outcome}`, { count: summary[outcome] }),
     );
     toast.show({ text: sentences.join(' '), tone: summary.failed > 0 ? 'bad' : 'plain' });
   };

@@ -22,6 +22,10 @@ async function seedLibrary({ ports }: TestPhone) {
   await createLibraryService({ ports }).reconcile();
 }
 
+/** The grid shows the newest records before the rest have loaded. */
+const waitForAllRecords = (grid: Locator) =>
+  expect.poll(() => grid.evaluate(({ scrollHeight }) => scrollHeight)).toBeGreaterThan(100_000);
+
 /** Returns a function that counts the `elements` whose React props object has changed since. */
 async function trackRenders(elements: Locator) {
   const tracker = await elements.page().evaluateHandle(
@@ -52,7 +56,7 @@ test.describe('with 10,000 files', () => {
       await page.setViewportSize(viewport);
       await app.start({ columns: 5 });
       await app.tab('Library').click();
-      await expect(library.getTile('0.jpg')).toBeVisible();
+      await waitForAllRecords(library.grid);
 
       for (const distance of [2000, 2000, 30_000, -2000, 60_000]) {
         const previousNames = await library.getNames();
@@ -63,10 +67,33 @@ test.describe('with 10,000 files', () => {
     });
   }
 
+  test('the newest files show early, and stay in view when the rest load', async ({
+    app,
+    phone,
+    library,
+  }) => {
+    const { keyValue } = phone.ports;
+    const readValue = keyValue.get;
+    let unblockOldestPage: () => void;
+    const unblocked = new Promise<void>((resolve) => (unblockOldestPage = resolve));
+    keyValue.get = async (key) => {
+      if (key === 'media/0') await unblocked;
+      return readValue(key);
+    };
+    await app.start();
+    await app.tab('Library').click();
+    await library.getTile('15.jpg').evaluate((tile) => tile.scrollIntoView());
+    await expect(library.getTile('18.jpg')).toBeInViewport();
+
+    unblockOldestPage();
+    await waitForAllRecords(library.grid);
+    await expect(library.getTile('18.jpg')).toBeInViewport();
+  });
+
   test('a search scrolls to the first result', async ({ app, library }) => {
     await app.start();
     await app.tab('Library').click();
-    await expect(library.getTile('0.jpg')).toBeVisible();
+    await waitForAllRecords(library.grid);
     await library.grid.evaluate((grid) => void (grid.scrollTop = 50_000));
     await expect(library.getTile('0.jpg')).toBeHidden();
 
@@ -77,7 +104,7 @@ test.describe('with 10,000 files', () => {
   test('pressing the active tab scrolls to the top', async ({ app, library }) => {
     await app.start();
     await app.tab('Library').click();
-    await expect(library.getTile('0.jpg')).toBeVisible();
+    await waitForAllRecords(library.grid);
     await library.grid.evaluate((grid) => void (grid.scrollTop = 50_000));
     await expect(library.getTile('0.jpg')).toBeHidden();
 
@@ -88,7 +115,7 @@ test.describe('with 10,000 files', () => {
   test('a pinch keeps the visible files in the viewport', async ({ app, library }) => {
     await app.start();
     await app.tab('Library').click();
-    await expect(library.getTile('0.jpg')).toBeVisible();
+    await waitForAllRecords(library.grid);
     await library.grid.evaluate((grid) => void (grid.scrollTop = 50_000));
     await expect(library.getTile('0.jpg')).toBeHidden();
     const names = await library.getNames();
@@ -103,7 +130,7 @@ test.describe('with 10,000 files', () => {
   test('selecting one file re-renders one tile and no thumbnail', async ({ app, library }) => {
     await app.start();
     await app.tab('Library').click();
-    await expect(library.getTile('0.jpg')).toBeVisible();
+    await waitForAllRecords(library.grid);
     await app.button('Select').click();
     await expect(app.button('Select all')).toBeVisible();
     await expect(library.getTile('1.jpg').getByTestId('no-thumbnail')).toBeVisible();

@@ -42,3 +42,29 @@ test('a tap on the media toggles the controls', async ({ app, library, viewer })
   await viewer.root.tap();
   await expect(viewer.bottomBar).toHaveCSS('opacity', '1');
 });
+
+test('with reduced motion, paging draws no intermediate frame', async ({
+  app,
+  page,
+  library,
+  viewer,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await library.openWithFiles(['a.jpg', 'b.jpg']);
+  await library.getTile('a.jpg').click();
+  await viewer.expectPage('a.jpg');
+  const positions = await viewer.root.getByRole('img').evaluateHandle((image) => {
+    const centres = new Set<number>();
+    const recordFrame = () => {
+      const { x, width } = image.getBoundingClientRect();
+      centres.add(Math.round(x + width / 2));
+      requestAnimationFrame(recordFrame);
+    };
+    recordFrame();
+    return centres;
+  });
+
+  await app.button('Next').click();
+  await viewer.expectPage('b.jpg');
+  await expect.poll(() => positions.evaluate((centres) => centres.size)).toBe(2);
+});
