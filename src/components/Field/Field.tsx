@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
+import { LEFT_TO_RIGHT } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/accessibility';
 import { useDirection } from '@/hooks/language';
 import { useLook } from '@/hooks/theme';
@@ -17,10 +18,12 @@ interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
   icon?: IconName;
   error?: string | null;
   erasable?: boolean;
+  /** A file extension, shown to the right of the value in every language. */
+  suffix?: string;
   trailing?: ReactNode;
 }
 
-export function Field({ label, icon, error, erasable, trailing, ...input }: FieldProps) {
+export function Field({ label, icon, error, erasable, suffix, trailing, ...input }: FieldProps) {
   const { t } = useTranslation();
   const styles = useStyleSheet();
   const { colors } = useLook();
@@ -30,7 +33,14 @@ export function Field({ label, icon, error, erasable, trailing, ...input }: Fiel
 
   return (
     <View style={styles.field}>
-      <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          !!error && styles.invalid,
+          !!suffix && LEFT_TO_RIGHT,
+        ]}
+      >
         {icon && <Icon name={icon} size={20} tone={focused ? 'accentInk' : 'inkSoft'} />}
         <TextInput
           aria-label={label}
@@ -53,6 +63,11 @@ export function Field({ label, icon, error, erasable, trailing, ...input }: Fiel
             onPress={() => input.onChangeText('')}
           />
         )}
+        {suffix ? (
+          <Label tone="inkSoft" style={styles.suffix}>
+            {suffix}
+          </Label>
+        ) : null}
         {trailing}
       </View>
       {error ? (

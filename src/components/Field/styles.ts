@@ -14,6 +14,7 @@ export const useStyleSheet = themedStyles((colors) => ({
   },
   focused: { borderColor: colors.accentInk },
   invalid: { borderColor: colors.bad },
+  suffix: { paddingHorizontal: 12, writingDirection: 'ltr' },
   input: {
     flex: 1,
     minWidth: 0,

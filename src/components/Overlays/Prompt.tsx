@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { Field } from '@/components/Field';
-import { Label } from '@/components/Label';
 import type { PromptRequest } from '@/models/overlay';
 import { Dialog } from './Dialog';
-import { useStyleSheet } from './styles';
 
 interface PromptProps extends PromptRequest {
   onClosed(text?: string): void;
@@ -19,17 +17,16 @@ export function Prompt({
   onClosed,
   ...dialog
 }: PromptProps) {
-  const styles = useStyleSheet();
   const [text, setText] = useState(initial);
   const [error, setError] = useState<string | null>(null);
   const [busy, setBusy] = useState(false);
 
-  function type(typed: string) {
+  function changeText(typed: string) {
     setText(typed);
     setError(validate(typed));
   }
 
-  async function accept() {
+  async function submitText() {
     if (busy) return;
     setBusy(true);
     const problem = validate(text) ?? (await submit?.(text)) ?? null;
@@ -39,7 +36,7 @@ export function Prompt({
   }
 
   return (
-    <Dialog {...dialog} busy={busy} onAccept={accept} onDismiss={() => onClosed()}>
+    <Dialog {...dialog} busy={busy} onAccept={submitText} onDismiss={() => onClosed()}>
       <Field
         autoFocus
         selectTextOnFocus
@@ -52,15 +49,9 @@ export function Prompt({
         placeholder={label}
         value={text}
         error={error}
-        onChangeText={type}
-        onSubmitEditing={accept}
-        trailing={
-          suffix ? (
-            <Label tone="inkSoft" style={styles.suffix}>
-              {suffix}
-            </Label>
-          ) : null
-        }
+        onChangeText={changeText}
+        onSubmitEditing={submitText}
+        suffix={suffix}
       />
     </Dialog>
   );

@@ -24,7 +24,6 @@ export const useStyleSheet = themedStyles((colors) => ({
   dialogBody: { gap: 12, padding: SPACE.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
   button: { flexGrow: 1 },
-  suffix: { paddingHorizontal: 12, writingDirection: 'ltr' },
 
   sheetColumn: {
     flex: 1,

@@ -22,7 +22,7 @@ const ICONS = {
 } as const;
 
 // Clears the tallest bar at the bottom of any screen.
-const MIN_BOTTOM_OFFSET = 104;
+const MIN_BOTTOM_OFFSET = 128;
 
 const getDurationMs = (text: string) => 3000 + text.length * 60;
 

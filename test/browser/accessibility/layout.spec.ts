@@ -1,3 +1,4 @@
+import arabic from '@/locales/ar.json';
 import { expect, test } from '../support';
 import { emulateFontScale } from './fontScale';
 import { findClippedText, findSmallTargets } from './layoutChecks';
@@ -40,6 +41,23 @@ for (const [tourName, runTour] of Object.entries(TOURS)) {
     await runTour(context);
   });
 }
+
+test('in Arabic the rename dialog shows the extension after the name', async ({
+  app,
+  page,
+  phone,
+}) => {
+  phone.addToGallery({ name: 'trip.jpg' });
+  await app.start({ language: 'ar' });
+  await app.tab(arabic.tabs.Library).click();
+  await app.tiles.first().click();
+  await app.button(arabic.common.rename).click();
+
+  const dialog = page.getByRole('dialog');
+  const nameBox = await dialog.getByRole('textbox').boundingBox();
+  const extensionBox = await dialog.getByText('.jpg').boundingBox();
+  expect(extensionBox.x).toBeGreaterThan(nameBox.x);
+});
 
 test.describe('the layout checks', () => {
   for (const [expectedFault, css] of [
