@@ -90,6 +90,8 @@ module.exports = defineConfig([
     files: ['src/**/*.{ts,tsx}', 'index.ts'],
     rules: { 'no-console': 'error', '@typescript-eslint/no-explicit-any': 'error' },
   },
+  // Text in JSX would bypass the translation catalogues.
+  { files: ['src/**/*.tsx'], rules: { 'react/jsx-no-literals': 'error' } },
   {
     files: ['src/**'],
     ignores: ['src/device/**'],

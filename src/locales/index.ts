@@ -1,5 +1,5 @@
 import type { Language } from '@/models/settings';
-import type english from './en';
+import type english from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -9,7 +9,7 @@ declare module 'i18next' {
 
 /** Dynamic imports, so that only the catalogue of the active language is evaluated. */
 export const CATALOGUE_LOADERS: Record<Language, () => Promise<{ default: object }>> = {
-  en: () => import('./en'),
+  en: () => import('./en.json'),
   es: () => import('./es.json'),
   'pt-BR': () => import('./pt-BR.json'),
   fr: () => import('./fr.json'),

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import type { Locator, Page } from '@playwright/test';
 import { createInstance } from 'i18next';
-import english from '@/locales/en';
+import english from '@/locales/en.json';
 import type { Language, Settings } from '@/models/settings';
 import type { SampleServer } from '../../../dev/sampleServer';
 import type { AppDriver, TestPhone } from '../support';
