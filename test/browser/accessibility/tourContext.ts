@@ -2,7 +2,6 @@ import fs from 'node:fs';
 import path from 'node:path';
 import type { Locator, Page } from '@playwright/test';
 import { createInstance } from 'i18next';
-import english from '@/locales/en.json';
 import type { Language, Settings } from '@/models/settings';
 import type { SampleServer } from '../../../dev/sampleServer';
 import type { AppDriver, TestPhone } from '../support';
@@ -22,8 +21,7 @@ export type Tour = (context: Awaited<ReturnType<typeof createTourContext>>) => P
 
 function loadTranslator(language: Language) {
   const cataloguePath = path.join(__dirname, `../../../src/locales/${language}.json`);
-  const translation =
-    language === 'en' ? english : JSON.parse(fs.readFileSync(cataloguePath, 'utf8'));
+  const translation = JSON.parse(fs.readFileSync(cataloguePath, 'utf8'));
   return createInstance().init({
     lng: language,
     resources: { [language]: { translation } },
