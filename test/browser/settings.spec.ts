@@ -63,6 +63,17 @@ test('a selected theme overrides the system color scheme', async ({ page }) => {
   await expect(title).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
 });
 
+test('the column count can be changed without a pinch', async ({ app, page, phone }) => {
+  phone.addStatus();
+
+  await page.getByRole('radio', { name: '2', exact: true }).click();
+
+  await app.tab('Statuses').click();
+  await app.button('Refresh').click();
+  const getTileWidth = async () => (await app.tiles.boundingBox()).width;
+  await expect.poll(getTileWidth).toBeGreaterThan(page.viewportSize().width / 3);
+});
+
 test('granting the Business directory lists only its statuses', async ({ app, page, phone }) => {
   phone.addStatus();
   const businessStatus = phone.addStatus({ folder: BUSINESS_FOLDER });
