@@ -5,31 +5,31 @@ import { buildRequestHeaders } from './requestHeaders';
 
 type Response = Awaited<ReturnType<typeof fetch>>;
 
-function exchange<Result>(
+function sendRequest<Result>(
   method: 'HEAD' | 'GET',
   { url, headers, signal }: HttpRequest,
-  read: (response: Response) => Result | Promise<Result>,
+  readResponse: (response: Response) => Result | Promise<Result>,
 ): Promise<Result> {
-  const connection = new AbortController();
-  let giveUp = () => {};
+  const controller = new AbortController();
+  let rejectAsAborted = () => {};
   return new Promise<Result>((resolve, reject) => {
     // A body that fails just as reading starts never settles, so this does not wait for it.
-    giveUp = () => reject(new PortError('aborted'));
-    if (signal.aborted) return giveUp();
-    signal.addEventListener('abort', giveUp);
+    rejectAsAborted = () => reject(new PortError('aborted'));
+    if (signal.aborted) return rejectAsAborted();
+    signal.addEventListener('abort', rejectAsAborted);
     fetch(url, {
       method,
       headers: buildRequestHeaders(headers),
       credentials: 'omit',
       redirect: 'manual',
-      signal: connection.signal,
+      signal: controller.signal,
     })
-      .then(read)
+      .then(readResponse)
       .then(resolve, (error: unknown) => reject(toPortError(error, 'connection')));
   }).finally(() => {
-    signal.removeEventListener('abort', giveUp);
+    signal.removeEventListener('abort', rejectAsAborted);
     // Nothing else stops the library from buffering the whole body.
-    connection.abort();
+    controller.abort();
   });
 }
 
@@ -57,10 +57,10 @@ async function readAtMost(response: Response, limit: number): Promise<Uint8Array
 }
 
 export const http: HttpPort = {
-  headers: (request) => exchange(request.method, request, answerOf),
+  headers: (request) => sendRequest(request.method, request, answerOf),
   range({ first, last, ...request }) {
     const headers = { ...request.headers, range: `bytes=${first}-${last}` };
-    return exchange('GET', { ...request, headers }, async (response) => ({
+    return sendRequest('GET', { ...request, headers }, async (response) => ({
       ...answerOf(response),
       body: response.status === 206 ? await readAtMost(response, last - first + 1) : null,
     }));

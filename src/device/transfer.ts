@@ -19,25 +19,25 @@ function createTask({ url, to, offset }: TransferRequest, options: DownloadTaskO
  * A pause that comes before the native start is lost, so it is repeated: on progress, which also
  * arrives in the background, and on a timer, for a server that sends nothing.
  */
-async function run(request: TransferRequest): Promise<'ended' | 'stopped'> {
+async function runTransfer(request: TransferRequest): Promise<'ended' | 'stopped'> {
   const { signal } = request;
   if (signal.aborted) return 'stopped';
 
   const task = createTask(request, {
     headers: buildRequestHeaders(request.headers),
     onProgress({ bytesWritten, totalBytes }) {
-      if (signal.aborted) pause();
+      if (signal.aborted) pauseTask();
       request.onProgress(bytesWritten, totalBytes < 0 ? null : totalBytes);
     },
   });
-  let repeater: ReturnType<typeof setInterval> | undefined;
-  function pause() {
+  let pauseTimer: ReturnType<typeof setInterval> | undefined;
+  function pauseTask() {
     if (task.state !== 'active') return;
     task.pause();
-    repeater ??= setInterval(pause, REPEAT_PAUSE_MS);
+    pauseTimer ??= setInterval(pauseTask, REPEAT_PAUSE_MS);
   }
 
-  signal.addEventListener('abort', pause);
+  signal.addEventListener('abort', pauseTask);
   try {
     const file = await (task.state === 'paused' ? task.resumeAsync() : task.downloadAsync());
     return file ? 'ended' : 'stopped';
@@ -45,10 +45,10 @@ async function run(request: TransferRequest): Promise<'ended' | 'stopped'> {
     if (signal.aborted) return 'stopped';
     throw error;
   } finally {
-    signal.removeEventListener('abort', pause);
-    clearInterval(repeater);
+    signal.removeEventListener('abort', pauseTask);
+    clearInterval(pauseTimer);
     task.release();
   }
 }
 
-export const transfer: TransferPort = { run: guarded(run, 'connection') };
+export const transfer: TransferPort = { run: guarded(runTransfer, 'connection') };

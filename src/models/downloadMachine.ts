@@ -41,7 +41,11 @@ export type JobEvent =
   | { type: 'hold'; hold: QueueHold | null }
   | { type: 'measured'; heldBytes: number };
 
-export function newJob(id: string, { url, source, file }: DownloadOffer, now: number): DownloadJob {
+export function createJob(
+  id: string,
+  { url, source, file }: DownloadOffer,
+  now: number,
+): DownloadJob {
   return {
     id,
     url,
@@ -78,7 +82,7 @@ export function nextJob(job: DownloadJob, event: JobEvent, now: number): Downloa
     case 'retry':
       return may('retry') ? retried(job) : job;
     case 'relink':
-      return may('retry') ? relinked(retried(job), event.offer) : job;
+      return may('retry') ? relinkJob(retried(job), event.offer) : job;
     case 'cancel':
       return may('cancel') ? { ...closed(job, 'cancelled', now), doneBytes: 0 } : job;
     case 'hold':
@@ -88,15 +92,15 @@ export function nextJob(job: DownloadJob, event: JobEvent, now: number): Downloa
     case 'recorded':
       return { ...job, owesHistory: false };
     default:
-      return job.state === 'running' ? nextInRun(job, event, now) : job;
+      return job.state === 'running' ? applyRunEvent(job, event, now) : job;
   }
 }
 
-function nextInRun(job: DownloadJob, event: RunEvent, now: number): DownloadJob {
+function applyRunEvent(job: DownloadJob, event: RunEvent, now: number): DownloadJob {
   switch (event.type) {
     case 'described': {
       const { file } = event;
-      // A size that only HEAD gives is all that can show the body to have been cut.
+      // If only HEAD reported a size, it is the only way to detect a truncated body.
       const checkedSize = file.validator === job.validator ? job.totalBytes : null;
       return { ...job, ...getFileFields(file), totalBytes: file.size ?? checkedSize, doneBytes: 0 };
     }
@@ -160,8 +164,8 @@ function retried(job: DownloadJob): DownloadJob {
   return { ...moved(job, 'queued'), ...afresh, attempts: job.attempts + 1 };
 }
 
-/** While bytes are held, the job goes on describing them, for the run to compare. */
-function relinked(job: DownloadJob, { url, source, file }: DownloadOffer): DownloadJob {
+/** A job with partial bytes keeps their size and validator, which the next run compares. */
+function relinkJob(job: DownloadJob, { url, source, file }: DownloadOffer): DownloadJob {
   if (job.doneBytes > 0) return { ...job, url };
   return { ...job, url, source, ...getFileFields(file) };
 }

@@ -99,7 +99,7 @@ export interface CheckedName {
   problem: NameProblem | null;
 }
 
-/** What renaming a file to the typed text would give, before any clash. */
+/** Validates `typed` and returns the resulting file name, before resolving name collisions. */
 export function checkRename(typed: string, currentName: string): CheckedName {
   const { extension } = splitName(currentName);
   const text = typed.replace(FORMAT_MARKS, '').normalize('NFC').trim();

@@ -25,18 +25,18 @@ export function problemOfStatus(status: number): LinkProblem {
 }
 
 /** Describes the file from the response at the end of a link's redirects. */
-export function readAnswer(
+export function describeResponse(
   urls: { originalUrl: string; finalUrl: string },
-  answer: HttpAnswer,
+  response: HttpAnswer,
   now: number,
 ): Probe {
   const { finalUrl } = urls;
-  const { status, headers } = answer;
+  const { status, headers } = response;
   if (![200, 203, 206].includes(status)) {
     return {
       ...invalidLink(problemOfStatus(status)),
       status,
-      retryAfterMs: retryAfterOf(answer, now),
+      retryAfterMs: retryAfterOf(response, now),
     };
   }
 
@@ -45,7 +45,7 @@ export function readAnswer(
   const type = mediaTypeOfMime(mime) ?? inferMediaType(mime, finalUrl);
   if (!type) return { ...invalidLink('unsupported-type'), mime };
 
-  const size = getFileSize(answer);
+  const size = getFileSize(response);
   if (size === 0) return invalidLink('empty-file');
   if (size !== null && size > MAX_DOWNLOAD_BYTES) return invalidLink('too-large');
 
@@ -54,9 +54,9 @@ export function readAnswer(
     fileName: deriveFileName({ ...urls, disposition: headers['content-disposition'] }, type),
     mime: type.mime,
     size,
-    // Many servers leave Accept-Ranges off a 206, which is proof enough.
+    // A 206 proves range support, and many servers omit Accept-Ranges from it.
     resumable: status === 206 || /\bbytes\b/i.test(headers['accept-ranges'] ?? ''),
-    validator: getValidator(answer),
+    validator: getValidator(response),
   };
   return { kind: 'direct', file };
 }

@@ -52,7 +52,10 @@ export function findLink(input: string): string | undefined {
   if (urlWithSpaces) return urlWithSpaces;
 
   const linksWithScheme = [...text.matchAll(WITH_SCHEME)].map((match) =>
-    trimProse(match[0], { alone: match[0] === text, opener: text[match.index - 1] }),
+    trimProse(match[0], {
+      isWholeText: match[0] === text,
+      precedingCharacter: text[match.index - 1],
+    }),
   );
   return selectLink(linksWithScheme.length > 0 ? linksWithScheme : findLinksWithoutScheme(text));
 }
@@ -69,27 +72,27 @@ function normalizeText(text: string): string {
 
 function selectLink(links: string[]): string | undefined {
   const httpsLinks = links.filter((link) => /^https:/i.test(link));
-  return httpsLinks.find(namesMediaFile) ?? httpsLinks[0] ?? links[0];
+  return httpsLinks.find(hasMediaExtension) ?? httpsLinks[0] ?? links[0];
 }
 
 /** True for `/a.jpg`, `/a.jpg:large`, `/get?file=a.jpg` and `/a?format=jpg`. */
-function namesMediaFile(link: string): boolean {
+function hasMediaExtension(link: string): boolean {
   const pathAndQuery = link.replace(HOST_AND_SLASH, '');
   return findMediaExtensions(pathAndQuery.replace(/=/g, '.')).length > 0;
 }
 
 function findLinksWithoutScheme(text: string): string[] {
-  const named = text.split(/[\s<>"]+/).flatMap((word) => {
+  const domainLinks = text.split(/[\s<>"]+/).flatMap((word) => {
     const found = find(word, 'url')[0];
     return found ? [word.slice(found.start)] : [];
   });
   return (
-    [...(text.match(BARE_IP) ?? []), ...named]
+    [...(text.match(BARE_IP) ?? []), ...domainLinks]
       // `.mov` is a top-level domain too, but `clip.mov` is far more likely a file's name.
       .filter((token) => token.includes('/') || !endsAsMedia(token))
       .map((token) => {
         const link = /^[a-z]+:\D/i.test(token) ? token : `https://${token}`;
-        return trimProse(link, { alone: token === text });
+        return trimProse(link, { isWholeText: token === text });
       })
   );
 }
@@ -106,13 +109,16 @@ function isUrlWithSpaces(text: string): boolean {
 }
 
 /** Removes the trailing characters of `token` that belong to the surrounding sentence. */
-function trimProse(token: string, context: { alone: boolean; opener?: string }): string {
+function trimProse(
+  token: string,
+  context: { isWholeText: boolean; precedingCharacter?: string },
+): string {
   const link = trimAtProseMark(token.replace(MARKUP_AFTER, '').replace(SECOND_LINK, '$1'));
   const found = find(link, 'url')[0];
   const trimmed = found?.start === 0 ? found.value : link.replace(/[.,;:!?')\]]{1,8}$/, '');
-  const bare = trimEmphasis(trimmed, context.opener);
+  const cleanLink = trimEmphasis(trimmed, context.precedingCharacter);
   // With no sentence around it, a closing `.` or `)` can be part of a signature.
-  return context.alone && !endsAsMedia(bare) ? link : bare;
+  return context.isWholeText && !endsAsMedia(cleanLink) ? link : cleanLink;
 }
 
 /** A mark ends the link only after its host, last media extension and last parameter name. */
@@ -135,9 +141,11 @@ function trimAtProseMark(token: string): string {
 }
 
 /** Chat apps mark bold, italic, struck, code and spoiler text with a pair of these. */
-function trimEmphasis(link: string, opener = ''): string {
-  const closer = /[*_~`|]{1,3}$/.exec(link)?.[0];
-  return opener && closer?.includes(opener) ? link.slice(0, -closer.length) : link;
+function trimEmphasis(link: string, precedingCharacter = ''): string {
+  const closingMarks = /[*_~`|]{1,3}$/.exec(link)?.[0];
+  return precedingCharacter && closingMarks?.includes(precedingCharacter)
+    ? link.slice(0, -closingMarks.length)
+    : link;
 }
 
 function endsAsMedia(text: string): boolean {

@@ -11,7 +11,8 @@ export function createConnectionService({ ports }: { ports: Pick<Ports, 'connect
     store,
     /** Never rejects: if the query fails, the store keeps the last known state. */
     async refresh(): Promise<void> {
-      store.setState(await ports.connection.current().catch(store.getState));
+      const connection = await ports.connection.current().catch(() => null);
+      if (connection) store.setState(connection);
     },
   };
 }

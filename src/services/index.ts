@@ -16,7 +16,7 @@ import { createStatusService } from './statuses';
 
 export type ServiceContainer = ReturnType<typeof createServiceContainer>;
 
-/** The whole app without its screens. The screens and the background task must share one. */
+/** Creates every service. The UI and the background task must share one instance. */
 export function createServiceContainer(ports: Ports) {
   const settings = createSettingsService({ ports });
   const connection = createConnectionService({ ports });

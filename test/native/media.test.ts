@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { VideoView } from 'expo-video';
 import { Keyboard, RefreshControl } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Fading } from '@/components/Lightbox/Fading';
+import { FadingView } from '@/components/Lightbox/FadingView';
 import { phone, pressControl, renderApp } from './app';
 
 const CONTROLS_TIMEOUT_MS = 3000;
@@ -107,7 +107,7 @@ it.each([
   const [, onTimeout] = scheduleTimer.mock.calls.findLast(([ms]) => ms === CONTROLS_TIMEOUT_MS);
   await act(async () => onTimeout());
 
-  const { controls } = screen.UNSAFE_getAllByType(Fading)[0].props;
+  const { controls } = screen.UNSAFE_getAllByType(FadingView)[0].props;
   expect(controls.visible).toBe(example.expectedVisible);
 });
 

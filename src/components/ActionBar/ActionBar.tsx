@@ -13,7 +13,7 @@ interface ActionBarProps {
   extras?: ReactNode;
 }
 
-/** Floats where the tab bar was, for as long as it is mounted. */
+/** Replaces the tab bar while it is mounted. */
 export function ActionBar({ children, extras }: ActionBarProps) {
   const { t } = useTranslation();
   const styles = useStyleSheet();

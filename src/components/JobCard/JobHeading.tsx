@@ -13,7 +13,7 @@ function Status({ job, phase }: { job: DownloadJob; phase: Exclude<JobPhase, 're
   );
 }
 
-function Countdown({ job }: { job: DownloadJob }) {
+function RetryStatus({ job }: { job: DownloadJob }) {
   const { cause, countdown } = useRetryStatus(job);
   return (
     <>
@@ -38,7 +38,7 @@ export function JobHeading({ job }: { job: DownloadJob }) {
         </Label>
         {isActive(job) && <JobPercent job={job} />}
       </View>
-      {phase === 'retrying' ? <Countdown job={job} /> : <Status job={job} phase={phase} />}
+      {phase === 'retrying' ? <RetryStatus job={job} /> : <Status job={job} phase={phase} />}
     </View>
   );
 }

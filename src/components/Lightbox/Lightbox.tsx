@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LOOKS } from '@/constants/theme';
 import { useCursor } from '@/hooks/media';
 import { LookContext } from '@/providers/LookContext';
-import { Stage } from './Stage';
+import { LightboxContent } from './LightboxContent';
 import { styles } from './styles';
 import type { LightboxProps } from './types';
 
@@ -27,7 +27,7 @@ export function Lightbox<T>(props: LightboxProps<T>) {
     <LookContext value={LOOKS.dark}>
       <StatusBar style="light" />
       <View testID="media-viewer" style={styles.viewer}>
-        {!isEmpty && <Stage {...props} {...cursor} item={item} />}
+        {!isEmpty && <LightboxContent {...props} {...cursor} item={item} />}
       </View>
     </LookContext>
   );

@@ -68,7 +68,7 @@ function Scrubber({ playback, visible }: VideoControlsProps) {
         maximumTrackTintColor={colors.inkSoft}
         thumbTintColor={colors.accent}
         // The native slider handles a touch even when a JavaScript responder has captured it.
-        style={[styles.slider, !visible && styles.untouchable]}
+        style={[styles.slider, !visible && styles.touchDisabled]}
       />
       <Label variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.time}>
         {formats.duration(durationMs)}

@@ -56,6 +56,6 @@ export const styles = StyleSheet.create({
     height: TOUCH_TARGET,
     marginHorizontal: SPACE.xs,
   },
-  untouchable: { pointerEvents: 'none' },
+  touchDisabled: { pointerEvents: 'none' },
   time: { fontVariant: ['tabular-nums'] },
 });

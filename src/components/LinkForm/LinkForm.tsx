@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Label } from '@/components/Label';
-import { LinkVerdict } from '@/components/LinkVerdict';
+import { LinkCheckResult } from '@/components/LinkCheckResult';
 import { useIsLargeText } from '@/hooks/accessibility';
 import { useLink, useLinkActions, useOnline, useRefusalText } from '@/hooks/links';
 import { PasteButton } from './PasteButton';
@@ -15,7 +15,7 @@ export function LinkForm() {
   const { edit, paste, check, download } = useLinkActions();
   const isLargeText = useIsLargeText();
   const online = useOnline();
-  const refusalText = useRefusalText();
+  const getRefusalText = useRefusalText();
   const ready = result?.available === true;
 
   return (
@@ -30,7 +30,7 @@ export function LinkForm() {
           label={t('link.field')}
           placeholder={t('link.placeholder')}
           value={text}
-          error={result?.kind === 'invalid' ? refusalText(result) : null}
+          error={result?.kind === 'invalid' ? getRefusalText(result) : null}
           onChangeText={edit}
           onSubmitEditing={check}
           trailing={<PasteButton iconOnly={text !== '' || isLargeText} onPress={paste} />}
@@ -61,7 +61,7 @@ export function LinkForm() {
         />
       </View>
       {/* Below the buttons: if Download moved, a double tap could hit the new job's Cancel. */}
-      {result && <LinkVerdict check={result} />}
+      {result && <LinkCheckResult check={result} />}
     </View>
   );
 }

@@ -43,7 +43,7 @@ function MediaInfo({ file, durationMs, source }: MediaDetails) {
   const { t } = useTranslation();
   const styles = useStyleSheet();
   const formats = useFormats();
-  const sourceName = useSourceName();
+  const getSourceName = useSourceName();
   const pixels = usePixelSize(file, !source);
   const dimensions =
     typeof pixels === 'object'
@@ -72,7 +72,7 @@ function MediaInfo({ file, durationMs, source }: MediaDetails) {
           <DetailRow name={t('media.info.duration')} value={formats.duration(durationMs)} />
         ) : null}
         <DetailRow name={t('media.info.modified')} value={formats.dateTime(file.modifiedAt)} />
-        {source && <DetailRow name={t('media.info.source')} value={sourceName(source)} />}
+        {source && <DetailRow name={t('media.info.source')} value={getSourceName(source)} />}
         {source && <DetailRow name={t('media.info.folder')} value={GALLERY_FOLDERS[file.kind]} />}
       </View>
     </View>

@@ -13,7 +13,7 @@ interface TileControlProps<T> extends TileProps<T> {
   children: ReactNode;
 }
 
-/** The only part of a tile that watches the selection, so that selecting never redraws a body. */
+/** The only part of a tile that subscribes to `selection`, so `children` never re-render for it. */
 export function TileControl<T>({
   item,
   layout,

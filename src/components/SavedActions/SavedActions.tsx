@@ -12,7 +12,7 @@ interface SavedActionsProps {
   onDone?(): void;
 }
 
-/** What can be done with saved files, in the selection bar and in the viewer. */
+/** The actions for saved files, in the selection bar and in the viewer. */
 export function SavedActions({ getItems, favourite, disabled, onDone }: SavedActionsProps) {
   const { t } = useTranslation();
   const { share, repost } = useShareActions();

@@ -56,15 +56,15 @@ async function newRow(album: Album, startedAt: number, matches: (row: GalleryFil
   return row;
 }
 
-/** The library makes albums only under Pictures. Moving one video founds the one under Movies. */
+/** expo-media-library creates albums only under Pictures. Moving a video creates one in Movies. */
 async function moveToMovies(albums: Albums, added: GalleryFile) {
   const file = await albums.fileOf(added.uri);
   const origin = file.parentDirectory;
   const target = new Directory(origin.parentDirectory.parentDirectory, GALLERY_FOLDERS.video);
-  // Expo refuses a shared path that does not exist yet, so the parent has to make it.
+  // Expo rejects a shared-storage path that does not exist yet, so its parent must create it.
   target.parentDirectory.createDirectory(APP_NAME);
 
-  // An earlier install's file can hold the name. `exists` would deny it, as it is not readable.
+  // A file from an earlier install can have the name. It is unreadable, so `exists` is false.
   const isTaken = (name: string) => Boolean(new File(target.uri + encodeName(name)).size);
   file.rename(freeName(added.name, isTaken));
   if (await succeeds(() => file.move(target))) {

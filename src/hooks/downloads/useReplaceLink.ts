@@ -9,7 +9,7 @@ export function useReplaceLink() {
   const { links, downloads, connection } = useApp();
   const { t } = useTranslation();
   const dialogs = useDialogs();
-  const refusalText = useRefusalText();
+  const getRefusalText = useRefusalText();
 
   async function offerToStartOver(id: string, offer: DownloadOffer) {
     const agreed = await dialogs.confirm({
@@ -26,7 +26,7 @@ export function useReplaceLink() {
   async function submitLink(id: string, text: string, signal: AbortSignal): Promise<string | null> {
     if (!connection.store.getState().online) return t('downloads.offline.title');
     const check = await links.examine(text, signal);
-    if (!check.available) return refusalText(check);
+    if (!check.available) return getRefusalText(check);
 
     const outcome = await downloads.replaceLink(id, check.offer, signal);
     // Dialogs are queued, so this one opens after the prompt has closed.

@@ -9,7 +9,7 @@ import type {
 } from '@/models/overlay';
 import { newId } from '@/utils/id';
 
-/** Each call settles once its dialog or sheet has closed; a dismissal gives no answer. */
+/** Each call resolves when its dialog or sheet closes, to undefined or false if dismissed. */
 export function useDialogs() {
   const { chrome } = useApp();
 

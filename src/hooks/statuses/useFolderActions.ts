@@ -7,7 +7,7 @@ import { activeFolder } from '@/models/accounts';
 import type { Edition, GrantedFolder } from '@/models/settings';
 import type { GrantOutcome } from '@/models/statusFolder';
 
-/** `chooseFolder` and `regrant` offer Retry after a wrong folder, and tell how it ended. */
+/** `chooseFolder` and `regrant` offer Retry after a wrong folder, and return the result. */
 export function useFolderActions() {
   const { statuses, settings } = useApp();
   const { t } = useTranslation();
@@ -57,7 +57,7 @@ export function useFolderActions() {
   return {
     chooseFolder: (edition?: Edition) => pickFolder(edition ?? settings.store.getState().edition),
 
-    /** By default the active folder. With none granted, it asks for a first one. */
+    /** `folder` defaults to the active one. If none is granted, this requests the first grant. */
     regrant(folder?: GrantedFolder) {
       const current = settings.store.getState();
       const replacedFolder = folder ?? activeFolder(current);

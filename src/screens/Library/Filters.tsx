@@ -25,7 +25,7 @@ export function Filters({
   onOptionsChange,
 }: FiltersProps) {
   const { t } = useTranslation();
-  const sourceName = useSourceName();
+  const getSourceName = useSourceName();
   const openSortMenu = useSortMenu(options, onOptionsChange);
   const otherLayout = options.layout === 'grid' ? 'list' : 'grid';
 
@@ -34,7 +34,7 @@ export function Filters({
     label:
       value === 'all' || value === 'image' || value === 'video'
         ? t(`library.tab.${value}`)
-        : sourceName(value),
+        : getSourceName(value),
   }));
 
   return (

@@ -38,7 +38,7 @@ export function LibraryScreen(props: LibraryScreenProps) {
   const selection = useMultiSelect(items, idOf);
   const selecting = useIsSelecting(selection);
   // In a short window, fixed filters would leave no height for the grid.
-  const filtersScroll = useIsShortWindow();
+  const isShortWindow = useIsShortWindow();
 
   // The search field keeps focus, so its keyboard would cover the viewer or the action bar.
   useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
@@ -76,7 +76,7 @@ export function LibraryScreen(props: LibraryScreenProps) {
           />
         </TopBar>
       )}
-      {!filtersScroll && filters}
+      {!isShortWindow && filters}
       <MediaGrid
         items={items}
         Tile={SavedTile}
@@ -86,7 +86,7 @@ export function LibraryScreen(props: LibraryScreenProps) {
         scrollKey={query}
         extraBottomPadding={selecting ? EXTRAS_HEIGHT : 0}
         onOpen={({ id }) => navigation.navigate('LibraryPreview', { id, query })}
-        header={filtersScroll ? <View style={styles.gridHeader}>{filters}</View> : null}
+        header={isShortWindow ? <View style={styles.gridHeader}>{filters}</View> : null}
         empty={<NothingHere loaded={loaded} filter={query} onChange={changeFilter} />}
       />
       {selecting && <SelectionActions selection={selection} />}

@@ -5,7 +5,7 @@ import {
   isSameVersion,
   type DownloadJob,
 } from '@/models/downloadJob';
-import { newJob } from '@/models/downloadMachine';
+import { createJob } from '@/models/downloadMachine';
 import type { DownloadOffer } from '@/models/link';
 import { newId } from '@/utils/id';
 import type { DownloadContext, DownloadDeps } from './context';
@@ -57,7 +57,7 @@ export function createDownloadService(deps: DownloadDeps): DownloadService {
       jobs.dispatch(id, hasEnded(existingJob) ? { type: 'relink', offer } : { type: 'resume' });
       return id;
     }
-    const job = newJob(newId(), offer, ports.clock.now());
+    const job = createJob(newId(), offer, ports.clock.now());
     jobs.add(job);
     return job.id;
   }

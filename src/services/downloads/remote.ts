@@ -2,7 +2,7 @@ import { parse as parseContentRange } from 'content-range';
 import { KIB, SECOND_MS } from '@/constants/limits';
 import { isSameVersion, type DownloadJob } from '@/models/downloadJob';
 import type { Probe, RemoteFile } from '@/models/link';
-import { problemOfStatus, retryAfterOf, getFileSize, getValidator } from '@/models/linkAnswer';
+import { getFileSize, getValidator, problemOfStatus, retryAfterOf } from '@/models/linkAnswer';
 import type { HttpAnswer } from '@/ports';
 import { createDeadline } from '../deadline';
 import type { DownloadDeps } from './context';
@@ -11,18 +11,18 @@ import type { PartFile } from './partFiles';
 
 /** With the one byte that following the link fetches, a resume repeats 64 KiB. */
 const OVERLAP_BYTES = 64 * KIB - 1;
-// Longer than a check gets, since the overlap has to arrive on a poor signal too.
-const ANSWER_TIMEOUT_MS = 30 * SECOND_MS;
+// Longer than a link check's timeout, because `OVERLAP_BYTES` must arrive on a slow connection.
+const RESPONSE_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** The server has the file, but will not send that part of it. */
 export const RANGE_REFUSALS = [412, 416];
 
 export type Remote = ReturnType<typeof createRemote>;
 
-/** The questions put to a server around a transfer, which itself shows no headers. */
+/** The requests made before and after a transfer, which exposes no response headers itself. */
 export function createRemote({ ports, probe }: DownloadDeps, signal?: AbortSignal) {
   async function runWithTimeout<T>(sendRequest: (signal: AbortSignal) => Promise<T>): Promise<T> {
-    const deadline = createDeadline(ports.clock, ANSWER_TIMEOUT_MS, signal);
+    const deadline = createDeadline(ports.clock, RESPONSE_TIMEOUT_MS, signal);
     try {
       return await sendRequest(deadline.signal);
     } catch (error) {
@@ -33,7 +33,7 @@ export function createRemote({ ports, probe }: DownloadDeps, signal?: AbortSigna
   }
 
   return {
-    /** Follows the link afresh, since where it led last time may have expired. */
+    /** Follows the redirects of `url` again, because the previous `finalUrl` may have expired. */
     locate: async (url: string) => fileOf(await probe(url, { signal, method: 'GET' })),
 
     /** True if `part` holds the first bytes of `file`, judged by its version and last 64 KiB. */
@@ -44,21 +44,24 @@ export function createRemote({ ports, probe }: DownloadDeps, signal?: AbortSigna
 
       const first = Math.max(0, part.size - OVERLAP_BYTES);
       const request = { url: file.finalUrl, headers: {}, first, last: part.size - 1 };
-      const { body, ...answer } = await runWithTimeout((signal) =>
+      const { body, ...response } = await runWithTimeout((signal) =>
         ports.http.range({ ...request, signal }),
       );
-      if (file.resumable && answer.status >= 400 && !RANGE_REFUSALS.includes(answer.status)) {
-        const retryAfterMs = retryAfterOf(answer, ports.clock.now());
-        throw new DownloadError(problemOfStatus(answer.status), retryAfterMs);
+      if (file.resumable && response.status >= 400 && !RANGE_REFUSALS.includes(response.status)) {
+        const retryAfterMs = retryAfterOf(response, ports.clock.now());
+        throw new DownloadError(problemOfStatus(response.status), retryAfterMs);
       }
-      if (!isPieceOf(file, answer, first)) return false;
+      if (!isRangeOfFile(file, response, first)) return false;
 
-      const held = await ports.files.read(part.path, first, part.size - first);
-      return held.length === body?.length && held.every((byte, index) => byte === body[index]);
+      const localBytes = await ports.files.read(part.path, first, part.size - first);
+      return (
+        localBytes.length === body?.length &&
+        localBytes.every((byte, index) => byte === body[index])
+      );
     },
 
-    /** Repeats a transfer's request, to see the headers that it was answered with. */
-    replay({ finalUrl: url }: RemoteFile, offset: number): Promise<HttpAnswer> {
+    /** Repeats the request of a transfer from `offset`, to read its response headers. */
+    fetchHeaders({ finalUrl: url }: RemoteFile, offset: number): Promise<HttpAnswer> {
       const headers = { ...(offset > 0 && { Range: `bytes=${offset}-` }) };
       return runWithTimeout((signal) =>
         ports.http.headers({ url, method: 'GET', headers, signal }),
@@ -67,12 +70,12 @@ export function createRemote({ ports, probe }: DownloadDeps, signal?: AbortSigna
   };
 }
 
-export function isPieceOf(file: RemoteFile, answer: HttpAnswer, first: number): boolean {
+export function isRangeOfFile(file: RemoteFile, response: HttpAnswer, first: number): boolean {
   return (
-    answer.status === 206 &&
-    parseContentRange(answer.headers['content-range'] ?? '')?.start === first &&
-    getFileSize(answer) === file.size &&
-    getValidator(answer) === file.validator
+    response.status === 206 &&
+    parseContentRange(response.headers['content-range'] ?? '')?.start === first &&
+    getFileSize(response) === file.size &&
+    getValidator(response) === file.validator
   );
 }
 

@@ -5,21 +5,21 @@ import type { DownloadsState } from '@/stores/downloads';
 /** Anything but `replaced` leaves the job and its bytes as they were. */
 export type ReplaceOutcome = 'replaced' | 'different-file' | 'not-failed' | 'unreachable';
 
-/** An action that does not fit the job's state does nothing. */
+/** An action that is invalid in the job's state is a no-op. */
 export interface DownloadService {
   store: StoreApi<DownloadsState>;
   /** Reads the records, and runs nothing. */
   load(): Promise<void>;
-  /** Loads, picks up what the last run left unfinished, and runs the queue from then on. */
+  /** Loads the records, recovers interrupted jobs and starts the queue. */
   start(): Promise<void>;
 
-  /** Gives the job's id. A link that already has an unfinished job carries on with that one. */
+  /** Returns the job's id. An unfinished job for the same URL and file is reused. */
   enqueue(offer: DownloadOffer): string;
   pause(id: string): void;
   resume(id: string): void;
   retry(id: string): void;
   cancel(id: string): void;
-  /** Continues a failed job from another link, if that serves the bytes held. Never rejects. */
+  /** Resumes a failed job from `offer`, if its file matches the partial bytes. Never rejects. */
   replaceLink(id: string, offer: DownloadOffer, signal?: AbortSignal): Promise<ReplaceOutcome>;
 
   // Both also erase job text that was set aside, and reject if the store could not be changed.

@@ -36,10 +36,10 @@ export async function rename(
 }
 
 /**
- * Needs no journal, and so works on a full disk: the file goes first, and a record that outlives
- * its file is hidden.
+ * Needs no journal, and so works on a full disk: the file is deleted first, and a record whose
+ * file is missing is hidden.
  */
-export async function remove(
+export async function removeMedia(
   context: LibraryContext,
   ids: readonly string[],
   onProgress?: (done: number) => void,
@@ -49,7 +49,7 @@ export async function remove(
   const summary = { removed: 0, alreadyGone: 0, failed: 0 };
   if (!(await enqueue(reconciler.attempt))) return { ...summary, failed: uniqueIds.length };
 
-  async function removeFileOf(id: string): Promise<keyof RemovalSummary> {
+  async function removeFileById(id: string): Promise<keyof RemovalSummary> {
     const media = catalog.find(id);
     return media && (await removeFile(context, media.fileUri)) ? 'removed' : 'alreadyGone';
   }
@@ -57,7 +57,7 @@ export async function remove(
   async function removeChunk(chunk: string[]): Promise<void> {
     const deletedRecords: SavedMedia[] = [];
     for (const id of chunk) {
-      const result = await removeFileOf(id).catch(() => 'failed' as const);
+      const result = await removeFileById(id).catch(() => 'failed' as const);
       const media = catalog.get(id);
       if (media && result !== 'failed') deletedRecords.push(media);
       summary[result] += 1;
@@ -77,12 +77,12 @@ export function setFavourite(
   ids: readonly string[],
   favourite: boolean,
 ): Promise<void> {
-  const changed = (chunk: string[]) =>
+  const getChangedRecords = (chunk: string[]) =>
     chunk
       .flatMap((id) => catalog.get(id) ?? [])
       .filter((media) => Boolean(media.favourite) !== favourite)
       .map((media) => ({ ...media, favourite }));
   return inChunks(ports.shell, ids, CHANGES_PER_WRITE, (chunk) =>
-    enqueue(() => ledger.commit({ media: { put: changed(chunk) } })),
+    enqueue(() => ledger.commit({ media: { put: getChangedRecords(chunk) } })),
   );
 }

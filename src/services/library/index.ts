@@ -3,7 +3,7 @@ import { coalesceCalls } from '@/utils/coalesce';
 import { createCatalog } from './catalog';
 import { createViews } from './catalog/views';
 import type { LibraryContext, LibraryPorts } from './context';
-import { remove, rename, setFavourite } from './editing';
+import { removeMedia, rename, setFavourite } from './editing';
 import { createReconciler } from './gallery/reconciler';
 import { createLedger } from './records/ledger';
 import { saveDownload } from './saving/download';
@@ -59,7 +59,7 @@ export function createLibraryService({ ports }: { ports: LibraryPorts }): Librar
     saveDownload: (download) =>
       reindexAfter(enqueue(() => saveDownload(context, download)).catch(failureOf)),
     rename: (id, typedName) => reindexAfter(enqueue(() => rename(context, id, typedName))),
-    remove: (ids, onProgress) => reindexAfter(remove(context, ids, onProgress)),
+    remove: (ids, onProgress) => reindexAfter(removeMedia(context, ids, onProgress)),
     setFavourite: (ids, favourite) => reindexAfter(setFavourite(context, ids, favourite)),
     pruneDeletes: (listedNames) => enqueue(() => ledger.pruneDeletes(listedNames)),
 

@@ -47,7 +47,7 @@ export interface LibraryService {
   /** Drops the delete marker of every status that is not in `listedNames`. Never rejects. */
   pruneDeletes(listedNames: ReadonlySet<string>): Promise<void>;
 
-  // These are for store selectors: each keeps its answer's identity until the library changes.
+  // These are for store selectors: each returns the same reference until the library changes.
   isSaved(originHash: string): boolean;
   find(id: string): SavedMedia | undefined;
   query(query: LibraryQuery): readonly SavedMedia[];

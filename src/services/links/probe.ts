@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@/constants/limits';
 import { invalidLink, type LinkProblem, type Probe } from '@/models/link';
 import { addressOf } from '@/models/linkAddress';
-import { readAnswer } from '@/models/linkAnswer';
+import { describeResponse } from '@/models/linkAnswer';
 import { errorCodeOf, type Ports } from '@/ports';
 import { createDeadline } from '../deadline';
 import { createHeadersClient, type HeadersRequest } from './headersClient';
@@ -42,15 +42,15 @@ export function createProbe({ ports }: { ports: Pick<Ports, 'http' | 'clock'> })
     const fetchHeaders = createHeadersClient(ports.http, signal);
     let address = addressOf(url);
     try {
-      for (let redirects = 0; address.kind === 'web'; redirects += 1) {
-        const answer = await fetchHeaders(address.url, request);
-        if (!REDIRECTS.includes(answer.status)) {
+      for (let redirectCount = 0; address.kind === 'web'; redirectCount += 1) {
+        const response = await fetchHeaders(address.url, request);
+        if (!REDIRECTS.includes(response.status)) {
           const urls = { originalUrl: url, finalUrl: address.url };
-          return readAnswer(urls, answer, ports.clock.now());
+          return describeResponse(urls, response, ports.clock.now());
         }
-        if (redirects === MAX_REDIRECTS) return invalidLink('too-many-redirects');
+        if (redirectCount === MAX_REDIRECTS) return invalidLink('too-many-redirects');
 
-        const target = answer.headers.location?.trim();
+        const target = response.headers.location?.trim();
         address = target ? addressOf(target, address.url) : invalidLink('bad-redirect');
         if (address.kind === 'invalid' && address.problem !== 'not-https') {
           return invalidLink('bad-redirect');
@@ -65,30 +65,36 @@ export function createProbe({ ports }: { ports: Pick<Ports, 'http' | 'clock'> })
   }
 
   async function probeWithGet(url: string, signal: AbortSignal): Promise<Probe> {
-    const ranged = await followRedirects(
+    const rangeProbe = await followRedirects(
       url,
       { method: 'GET', headers: { Range: 'bytes=0-0' } },
       signal,
     );
-    if (ranged.kind !== 'invalid' || !RANGE_REJECTION_STATUSES.includes(ranged.status ?? 0)) {
-      return ranged;
+    if (
+      rangeProbe.kind !== 'invalid' ||
+      !RANGE_REJECTION_STATUSES.includes(rangeProbe.status ?? 0)
+    ) {
+      return rangeProbe;
     }
-    const plain = await followRedirects(url, { method: 'GET' }, signal);
-    if (plain.kind !== 'direct') return plain;
-    return { ...plain, file: { ...plain.file, resumable: false } };
+    const fullProbe = await followRedirects(url, { method: 'GET' }, signal);
+    if (fullProbe.kind !== 'direct') return fullProbe;
+    return { ...fullProbe, file: { ...fullProbe.file, resumable: false } };
   }
 
   function probeWithHeadThenGet(url: string, signal: AbortSignal): Promise<Probe> {
     return new Promise((resolve) => {
-      let fallback: Promise<void> | undefined;
+      let hasFallbackStarted = false;
       function startFallback(): void {
-        fallback ??= probeWithGet(url, signal).then(resolve);
+        if (hasFallbackStarted) return;
+        hasFallbackStarted = true;
+        void probeWithGet(url, signal).then(resolve);
       }
       const cancelTimer = ports.clock.after(GET_FALLBACK_DELAY_MS, startFallback);
 
-      void followRedirects(url, { method: 'HEAD' }, signal).then((head) => {
+      void followRedirects(url, { method: 'HEAD' }, signal).then((headProbe) => {
         cancelTimer();
-        if (head.kind !== 'invalid' || SAME_FOR_GET.includes(head.problem)) resolve(head);
+        if (headProbe.kind !== 'invalid' || SAME_FOR_GET.includes(headProbe.problem))
+          resolve(headProbe);
         else startFallback();
       });
     });

@@ -86,14 +86,15 @@ export function createLinkService({ ports, connection, history, downloads, probe
       if (!signal.aborted) store.setState({ checking: false, result });
     },
 
-    /** A fresh link to a file whose download expired carries on from the bytes already held. */
+    /** Enqueues the checked link, or resumes the job of the same file if that job's link expired. */
     async download(): Promise<void> {
       const { result } = store.getState();
       if (!result?.available || !connection.store.getState().online) return;
 
       edit('');
-      const expired = findExpiredJob(result.offer);
-      if (expired && (await downloads.replaceLink(expired.id, result.offer)) === 'replaced') return;
+      const expiredJob = findExpiredJob(result.offer);
+      if (expiredJob && (await downloads.replaceLink(expiredJob.id, result.offer)) === 'replaced')
+        return;
       downloads.enqueue(result.offer);
     },
   };

@@ -66,7 +66,7 @@ export function createFolders({ ports, settings }: StatusDependencies, onChange:
   }
 
   return {
-    /** Adds a folder and shows it. It is filed under the edition that its path names. */
+    /** Adds a folder and selects it. An edition named in its path overrides `edition`. */
     grant(edition: Edition): Promise<GrantOutcome> {
       const isFirst = foldersOf(granted(), edition).length === 0;
       return requestGrant(

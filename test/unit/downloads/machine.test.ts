@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import * as v from 'valibot';
 import { downloadJobSchema, hasEnded, isClosed, type DownloadJob } from '@/models/downloadJob';
-import { newJob, nextJob, type JobEvent } from '@/models/downloadMachine';
+import { createJob, nextJob, type JobEvent } from '@/models/downloadMachine';
 import type { DownloadOffer } from '@/models/link';
 import type { SavedMedia } from '@/models/savedMedia';
 
@@ -57,7 +57,7 @@ it('makes exactly the allowed moves, and every job it gives is sound', () => {
         if (job.state === 'failed') expect(job.error).not.toBeNull();
         return job;
       },
-      newJob('job', offerOf(resumable), 0),
+      createJob('job', offerOf(resumable), 0),
     );
   });
   fc.assert(property, { seed: 3, numRuns: 400 });

@@ -8,11 +8,11 @@ import { fetchFile } from './fetchFile';
 import { saveFile } from './saveFile';
 import type { Run } from './types';
 
-/** Works on a running job until it is saved, set back or stopped. Never rejects. */
+/** Runs job `id` until it is saved, an attempt fails or `signal` aborts. Never rejects. */
 export async function runJob(context: DownloadContext, id: string, signal: AbortSignal) {
   const { ports, jobs, connection, space } = context;
   const run = createRun(context, id, signal);
-  // What broke in the background may only be reported once the app is back.
+  // A failure in the background may be reported only after the app returns to the foreground.
   let wasInBackground = !ports.shell.isForeground();
   const unsubscribe = ports.shell.subscribeToForeground((foreground) => {
     wasInBackground ||= !foreground;
@@ -28,7 +28,7 @@ export async function runJob(context: DownloadContext, id: string, signal: Abort
   } catch (thrown) {
     const { failure: error, retryAfterMs } = toDownloadError(thrown);
     await measure(context, id);
-    // A socket can fail before the offline event. Learning of it pauses the job instead.
+    // A socket can fail before the offline event. Refreshing first pauses the job instead.
     if (NETWORK_FAILURES.includes(error)) await connection.refresh();
     run.report({ type: 'setback', error, retryAfterMs, excused: wasInBackground });
   }

@@ -14,54 +14,63 @@ const SPACE_CHECK_EVERY_BYTES = 4 * MIB;
 /** A body that ended `unsized` came with no length, so its end may have been a cut. */
 export type TransferEnd = 'sized' | 'unsized' | 'range-refused';
 
-/** Fetches the file from where the part ends, reporting progress and minding the limits. */
-export async function transfer(run: Run, file: RemoteFile, part: PartFile): Promise<TransferEnd> {
+/** Downloads `file` from offset `part.size`, reports progress, and enforces the size limits. */
+export async function transferFile(
+  run: Run,
+  file: RemoteFile,
+  part: PartFile,
+): Promise<TransferEnd> {
   const job = run.job();
-  const expected = job.totalBytes ?? 0;
-  const resuming = part.size > 0;
-  const connection = new AbortController();
-  const stop = () => connection.abort();
-  let stoppedFor: unknown = new DownloadError('connection-lost');
-  let announced: number | null | undefined;
-  let spaceCheckedTo = expected;
+  const expectedBytes = job.totalBytes ?? 0;
+  const isResuming = part.size > 0;
+  const controller = new AbortController();
+  const abortTransfer = () => controller.abort();
+  let abortReason: unknown = new DownloadError('connection-lost');
+  let declaredBytes: number | null | undefined;
+  let nextSpaceCheckBytes = expectedBytes;
 
-  function giveUp(reason: unknown): void {
-    stoppedFor = reason;
-    stop();
+  function failTransfer(reason: unknown): void {
+    abortReason = reason;
+    abortTransfer();
   }
 
   function onProgress(doneBytes: number, total: number | null): void {
-    // Only the first total is the server's: the last one repeats whatever has arrived.
-    if (announced === undefined) announced = total;
-    const reach = Math.max(doneBytes, announced ?? 0);
-    if (reach > MAX_DOWNLOAD_BYTES) return giveUp(new DownloadError('too-large'));
-    // More than the rest of the file is not the range that was asked for.
-    if (resuming && reach > expected) return giveUp(new PortError('http-status', 416));
-    if (doneBytes > spaceCheckedTo) {
-      spaceCheckedTo = doneBytes + SPACE_CHECK_EVERY_BYTES;
-      run.space.claim(run.id, reach - doneBytes).catch(giveUp);
+    // Only the first `total` comes from the server. The last one equals `doneBytes`.
+    if (declaredBytes === undefined) declaredBytes = total;
+    const minFileBytes = Math.max(doneBytes, declaredBytes ?? 0);
+    if (minFileBytes > MAX_DOWNLOAD_BYTES) return failTransfer(new DownloadError('too-large'));
+    // A body that extends past `expectedBytes` is not the requested range.
+    if (isResuming && minFileBytes > expectedBytes)
+      return failTransfer(new PortError('http-status', 416));
+    if (doneBytes > nextSpaceCheckBytes) {
+      nextSpaceCheckBytes = doneBytes + SPACE_CHECK_EVERY_BYTES;
+      run.space.claim(run.id, minFileBytes - doneBytes).catch(failTransfer);
     }
-    run.report({ type: 'progress', doneBytes, totalBytes: totalOf(job, announced, doneBytes) });
+    run.report({
+      type: 'progress',
+      doneBytes,
+      totalBytes: getProgressTotal(job, declaredBytes, doneBytes),
+    });
   }
 
-  run.signal.addEventListener('abort', stop);
+  run.signal.addEventListener('abort', abortTransfer);
   try {
     const result = await runWithTrailingProgress(run.ports, {
       url: file.finalUrl,
       to: part.path,
       offset: part.size,
-      headers: resuming ? getResumeHeaders(file) : {},
-      signal: connection.signal,
+      headers: isResuming ? getResumeHeaders(file) : {},
+      signal: controller.signal,
       onProgress,
     });
-    if (result === 'stopped' || connection.signal.aborted) throw stoppedFor;
-    return announced === null ? 'unsized' : 'sized';
+    if (result === 'stopped' || controller.signal.aborted) throw abortReason;
+    return declaredBytes === null ? 'unsized' : 'sized';
   } catch (error) {
     const status = error instanceof PortError ? error.status : undefined;
-    if (resuming && status && RANGE_REFUSALS.includes(status)) return 'range-refused';
+    if (isResuming && status && RANGE_REFUSALS.includes(status)) return 'range-refused';
     throw error;
   } finally {
-    run.signal.removeEventListener('abort', stop);
+    run.signal.removeEventListener('abort', abortTransfer);
   }
 }
 
@@ -69,11 +78,15 @@ function getResumeHeaders({ validator }: RemoteFile): Record<string, string> {
   return validator && isValidIfRange(validator) ? { 'If-Range': validator } : {};
 }
 
-/** The size to show progress against, or null when none can be believed. */
-function totalOf(job: DownloadJob, announced: number | null, doneBytes: number): number | null {
-  // Where ranges work, a short answer may be only the first piece.
+/** Returns the total for the progress bar, or null if it is unknown or below `doneBytes`. */
+function getProgressTotal(
+  job: DownloadJob,
+  declaredBytes: number | null,
+  doneBytes: number,
+): number | null {
+  // If the server supports ranges, `declaredBytes` may cover only the first range.
   const total = job.resumable
-    ? Math.max(announced ?? 0, job.totalBytes ?? 0)
-    : (announced ?? job.totalBytes);
+    ? Math.max(declaredBytes ?? 0, job.totalBytes ?? 0)
+    : (declaredBytes ?? job.totalBytes);
   return total && total >= doneBytes ? total : null;
 }

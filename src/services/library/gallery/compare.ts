@@ -4,7 +4,7 @@ import type { GalleryFile } from '@/ports';
 import { createGroups } from '../catalog/groups';
 import { inChunks } from '../chunks';
 import type { Records } from '../context';
-import { linkTo, measure, type MeasuredFile } from './linking';
+import { linkToFile, measure, type MeasuredFile } from './linking';
 
 const RECORDS_PER_SLICE = 512;
 // Longer than any gallery keeps a file in its bin.
@@ -29,11 +29,11 @@ const isInPlace = (media: SavedMedia, file: GalleryFile) =>
   media.fileUri === file.uri && media.displayName === file.name;
 
 /**
- * How a record recognises its file after a change, surest first. A row number alone never does,
- * because the media store numbers its rows afresh when it is rebuilt.
+ * The rules that match a record to a changed file, most reliable first. A row id alone is never
+ * enough, because the media store reassigns ids when it is rebuilt.
  */
-const RECOGNITIONS: ((media: SavedMedia, measured: MeasuredFile) => boolean)[] = [
-  // Edited, or back from the bin.
+const MATCH_RULES: ((media: SavedMedia, measured: MeasuredFile) => boolean)[] = [
+  // Edited, or restored from the trash.
   (media, { file, size }) =>
     isInPlace(media, file) && (isPresent(media) || media.sizeBytes === size),
   // Renumbered.
@@ -44,40 +44,48 @@ const RECOGNITIONS: ((media: SavedMedia, measured: MeasuredFile) => boolean)[] =
 ];
 
 /** A file has two records when it was adopted while its first record could not be read. */
-function keepOne(owners: readonly SavedMedia[], differences: Differences): void {
-  const kept = owners.find((media) => !media.adopted) ?? owners[0]!;
-  for (const media of owners.filter((owner) => owner !== kept)) {
+function mergeDuplicates(duplicates: readonly SavedMedia[], differences: Differences): void {
+  const primary = duplicates.find((media) => !media.adopted) ?? duplicates[0]!;
+  for (const media of duplicates.filter((record) => record !== primary)) {
     differences.duplicateIds.push(media.id);
-    if (media.favourite) differences.changed.set(kept.id, { ...kept, favourite: true });
+    if (media.favourite) differences.changed.set(primary.id, { ...primary, favourite: true });
   }
 }
 
-/** Pairs what has not changed, with no call for any file. Gives the records left over. */
-async function pairUnchanged(
+/** Matches unchanged `files` without a port call per file, and returns the unmatched records. */
+async function matchUnchangedFiles(
   { ports, catalog }: Records,
   files: GalleryFile[],
   differences: Differences,
 ) {
-  const paired: SavedMedia[] = [];
+  const matched: SavedMedia[] = [];
   await inChunks(ports.shell, files, RECORDS_PER_SLICE, (chunk) => {
     for (const file of chunk) {
-      const before = paired.length;
+      const startIndex = matched.length;
       for (const media of catalog.named(file.name)) {
         if (isPresent(media) && isInPlace(media, file) && hasSameTime(media, file))
-          paired.push(media);
+          matched.push(media);
       }
-      if (paired.length === before) differences.unrecordedFiles.add(file);
-      else if (paired.length > before + 1) keepOne(paired.slice(before), differences);
+      if (matched.length === startIndex) differences.unrecordedFiles.add(file);
+      else if (matched.length > startIndex + 1)
+        mergeDuplicates(matched.slice(startIndex), differences);
     }
   });
-  if (paired.length === catalog.presentCount()) return catalog.hidden();
-  const settled = new Set(paired);
-  return catalog.all().filter((media) => !settled.has(media));
+  if (matched.length === catalog.presentCount()) return catalog.hidden();
+  const matchedSet = new Set(matched);
+  return catalog.all().filter((media) => !matchedSet.has(media));
 }
 
-async function pairChanged({ ports }: Records, unpaired: SavedMedia[], differences: Differences) {
+async function matchChangedFiles(
+  { ports }: Records,
+  unmatched: SavedMedia[],
+  differences: Differences,
+) {
   const recordsByUriOrName = createGroups<SavedMedia>();
-  const presentFirst = [...unpaired.filter(isPresent), ...unpaired.filter((it) => !isPresent(it))];
+  const presentFirst = [
+    ...unmatched.filter(isPresent),
+    ...unmatched.filter((media) => !isPresent(media)),
+  ];
   await inChunks(ports.shell, presentFirst, RECORDS_PER_SLICE, (chunk) => {
     for (const media of chunk) {
       recordsByUriOrName.add(media.fileUri, media);
@@ -93,15 +101,15 @@ async function pairChanged({ ports }: Records, unpaired: SavedMedia[], differenc
   );
   const measuredFiles = await measure(ports, filesWithCandidates);
 
-  for (const recognises of RECOGNITIONS) {
+  for (const isMatch of MATCH_RULES) {
     await inChunks(ports.shell, measuredFiles, RECORDS_PER_SLICE, (chunk) => {
       for (const measured of chunk) {
         const { file, size } = measured;
-        const owner = getCandidates(file).find(
-          (media) => !differences.changed.has(media.id) && recognises(media, measured),
+        const record = getCandidates(file).find(
+          (media) => !differences.changed.has(media.id) && isMatch(media, measured),
         );
-        if (owner && differences.unrecordedFiles.delete(file)) {
-          differences.changed.set(owner.id, linkTo({ ...owner, sizeBytes: size }, file));
+        if (record && differences.unrecordedFiles.delete(file)) {
+          differences.changed.set(record.id, linkToFile({ ...record, sizeBytes: size }, file));
         }
       }
     });
@@ -117,12 +125,12 @@ export async function compareWithGallery(records: Records): Promise<Differences>
     expired: [],
     unrecordedFiles: new Set(),
   };
-  const unpaired = await pairUnchanged(records, await gallery.list(), differences);
-  if (differences.unrecordedFiles.size > 0 && unpaired.length > 0)
-    await pairChanged(records, unpaired, differences);
+  const unmatched = await matchUnchangedFiles(records, await gallery.list(), differences);
+  if (differences.unrecordedFiles.size > 0 && unmatched.length > 0)
+    await matchChangedFiles(records, unmatched, differences);
 
   const now = clock.now();
-  for (const media of unpaired) {
+  for (const media of unmatched) {
     const { id, missingSince } = media;
     if (differences.changed.has(id)) continue;
     if (missingSince === undefined) differences.changed.set(id, { ...media, missingSince: now });

@@ -28,12 +28,12 @@ export async function measure(
   return measured;
 }
 
-/** The record, pointing at this file and agreeing with it. */
-export function linkTo(media: SavedMedia, file: GalleryFile): SavedMedia {
-  const { missingSince: _missingSince, originName: _originName, ...kept } = media;
+/** Returns a copy of `media` with the URI, name and metadata of `file`. */
+export function linkToFile(media: SavedMedia, file: GalleryFile): SavedMedia {
+  const { missingSince: _missingSince, originName: _originName, ...otherFields } = media;
   const originName = originNameOf(media);
   return {
-    ...kept,
+    ...otherFields,
     fileUri: file.uri,
     displayName: file.name,
     kind: file.kind,
@@ -57,5 +57,5 @@ export function adopt({ file, size }: MeasuredFile): SavedMedia {
     originHash: originHashOf(file.name, size),
     adopted: true,
   };
-  return linkTo(media, file);
+  return linkToFile(media, file);
 }

@@ -4,7 +4,7 @@ import type { GalleryFile } from '@/ports';
 import { newId } from '@/utils/id';
 import type { Records } from '../context';
 import type { Addition, Renaming } from '../records/journal';
-import { linkTo, measure } from './linking';
+import { linkToFile, measure } from './linking';
 import { closeJournalEntry, finishAddition, removeFile, renameFile } from './steps';
 
 /** The media store resolves a name collision by appending to the stem of `requestedName`. */
@@ -54,7 +54,7 @@ async function replayAddition(
   const shortCopy = catalog.find(id);
   if (shortCopy && !(await tryRemoveFile(records, shortCopy.fileUri))) {
     const separateRecord = { id: newId(), fileUri: addedFile.uri, ...step.media };
-    await closeJournalEntry(records, id, linkTo(separateRecord, addedFile));
+    await closeJournalEntry(records, id, linkToFile(separateRecord, addedFile));
   } else {
     await finishAddition(records, id, step, addedFile);
   }
@@ -76,7 +76,7 @@ async function replayRenaming(
   const namedFiles = candidates.filter((file) => hasRequestedName(file, step.name));
   if (!isPresent(media)) {
     const [renamedFile] = namedFiles;
-    await closeJournalEntry(records, id, renamedFile && linkTo(media, renamedFile));
+    await closeJournalEntry(records, id, renamedFile && linkToFile(media, renamedFile));
     return renamedFile;
   }
 

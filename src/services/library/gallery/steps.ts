@@ -2,7 +2,7 @@ import type { SavedMedia } from '@/models/savedMedia';
 import { errorCodeOf, type GalleryFile } from '@/ports';
 import type { Records } from '../context';
 import type { Addition, Renaming } from '../records/journal';
-import { linkTo } from './linking';
+import { linkToFile } from './linking';
 
 /** False when the file was already gone. */
 export async function removeFile({ ports }: Records, uri: string): Promise<boolean> {
@@ -34,7 +34,7 @@ export async function renameFile(
   let renamedMedia = media;
   if (name !== media.displayName) {
     await ledger.commit({ journal: { put: [{ id, step: { ...step, name } }] } });
-    renamedMedia = linkTo(media, await ports.gallery.rename(media.fileUri, name));
+    renamedMedia = linkToFile(media, await ports.gallery.rename(media.fileUri, name));
   }
   await closeJournalEntry(records, id, renamedMedia);
   return renamedMedia;
@@ -52,13 +52,13 @@ export async function finishAddition(
 ): Promise<SavedMedia> {
   const shortCopy = records.catalog.get(id);
   if (!shortCopy) {
-    const addedMedia = linkTo({ id, fileUri: file.uri, ...media }, file);
+    const addedMedia = linkToFile({ id, fileUri: file.uri, ...media }, file);
     await closeJournalEntry(records, id, addedMedia);
     return addedMedia;
   }
 
   const { sizeBytes, originHash } = media;
-  const completeMedia = linkTo({ ...shortCopy, sizeBytes, originHash }, file);
+  const completeMedia = linkToFile({ ...shortCopy, sizeBytes, originHash }, file);
   const step: Renaming = { action: 'rename', name: shortCopy.displayName, retry: true };
   await records.ledger.recordChange({
     media: { put: [completeMedia] },

@@ -35,7 +35,7 @@ function applyTo<T extends Identified>(table: Table<T>, change: Change<T> = {}):
   change.put?.forEach((record) => table.set(record.id, record));
 }
 
-/** Keeps the library's three collections and their copies in memory in step. */
+/** Synchronizes the library's three stored collections with their in-memory copies. */
 export function createLedger(
   ports: Pick<Ports, 'keyValue' | 'shell'>,
   catalog: Catalog,
@@ -52,23 +52,23 @@ export function createLedger(
   const stored = {
     media: database.collection({
       ...MEDIA_COLLECTION,
-      onRead: (put: readonly SavedMedia[]) => apply({ media: { put } }),
+      onRead: (put: readonly SavedMedia[]) => applyChange({ media: { put } }),
     }),
     journal: database.collection({
       name: 'journal',
       schema: journalEntrySchema,
       perPage: 4,
-      onRead: (put) => apply({ journal: { put } }),
+      onRead: (put) => applyChange({ journal: { put } }),
     }),
     deletes: database.collection({
       name: 'deletes',
       schema: deleteMarkerSchema,
       perPage: 256,
-      onRead: (put) => apply({ deletes: { put } }),
+      onRead: (put) => applyChange({ deletes: { put } }),
     }),
   };
 
-  function apply(change: LedgerChange): void {
+  function applyChange(change: LedgerChange): void {
     applyTo(catalog, change.media);
     applyTo(journal, change.journal);
     applyTo(deletes, change.deletes);
@@ -101,7 +101,7 @@ export function createLedger(
    * rejects. A failed write is retried before the next one, or redone by reconcile after a restart.
    */
   async function recordChange(change: LedgerChange): Promise<void> {
-    apply(change);
+    applyChange(change);
     pendingChanges.push(change);
     await flush().catch(() => undefined);
     publishChanges();
@@ -127,7 +127,7 @@ export function createLedger(
     async commit(change: LedgerChange): Promise<void> {
       await flush();
       await write(change);
-      apply(change);
+      applyChange(change);
       publishChanges();
     },
 

@@ -58,7 +58,7 @@ function FileCard({ url, source, file }: DownloadOffer) {
 }
 
 /** Shows the result of Check. An invalid link's message is shown as the field's error instead. */
-export function LinkVerdict({ check }: { check: LinkCheck }) {
+export function LinkCheckResult({ check }: { check: LinkCheck }) {
   const { t } = useTranslation();
   const getRefusalText = useRefusalText();
 

@@ -6,7 +6,7 @@ import type { FadingControls } from '@/hooks/media';
 // Above zero, because Switch Access and Voice Access skip a fully transparent view.
 const FADED_OPACITY = 0.004;
 
-interface FadingProps {
+interface FadingViewProps {
   controls: FadingControls;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -16,7 +16,7 @@ interface FadingProps {
  * Faded `children` stay operable by accessibility services and keyboards. A touch on them only
  * shows the controls, so that an invisible button is never pressed by accident.
  */
-export function Fading({ controls: { visible, show }, style, children }: FadingProps) {
+export function FadingView({ controls: { visible, show }, style, children }: FadingViewProps) {
   const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(visible ? 1 : FADED_OPACITY) }));
   return (
     <Animated.View

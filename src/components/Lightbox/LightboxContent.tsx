@@ -7,20 +7,20 @@ import { Label } from '@/components/Label';
 import { useInfoSheet } from '@/components/MediaInfo';
 import { MediaName } from '@/components/MediaName';
 import { useFadingControls, usePlayback } from '@/hooks/media';
-import { Fading } from './Fading';
+import { FadingView } from './FadingView';
 import { Pager } from './Pager';
 import { styles } from './styles';
 import type { LightboxProps } from './types';
 import { VideoControls } from './VideoControls';
 
-interface StageProps<T> extends LightboxProps<T> {
+interface LightboxContentProps<T> extends LightboxProps<T> {
   item: T;
   index: number;
   pageOffset: number;
   moveCursor(step: number): void;
 }
 
-export function Stage<T>(props: StageProps<T>) {
+export function LightboxContent<T>(props: LightboxContentProps<T>) {
   const { items, item, index, pageOffset, moveCursor, getKey, getFile, getDetails, onClose } =
     props;
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function Stage<T>(props: StageProps<T>) {
 
   return (
     <>
-      <Fading controls={controls} style={[styles.bar, styles.topBar]}>
+      <FadingView controls={controls} style={[styles.bar, styles.topBar]}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.titleRow}>
           <IconButton icon="arrow-back" label={t('common.back')} onPress={onClose} />
           <View
@@ -67,7 +67,7 @@ export function Stage<T>(props: StageProps<T>) {
             }
           />
         </SafeAreaView>
-      </Fading>
+      </FadingView>
 
       <Pager
         pages={pages}
@@ -79,26 +79,26 @@ export function Stage<T>(props: StageProps<T>) {
         onDismiss={onClose}
       >
         {index > 0 && (
-          <Fading controls={controls} style={[styles.step, styles.previous]}>
+          <FadingView controls={controls} style={[styles.step, styles.previous]}>
             <IconButton
               icon="chevron-back"
               label={t('media.previous')}
               onPress={() => moveCursor(-1)}
             />
-          </Fading>
+          </FadingView>
         )}
         {index < items.length - 1 && (
-          <Fading controls={controls} style={[styles.step, styles.next]}>
+          <FadingView controls={controls} style={[styles.step, styles.next]}>
             <IconButton
               icon="chevron-forward"
               label={t('media.next')}
               onPress={() => moveCursor(1)}
             />
-          </Fading>
+          </FadingView>
         )}
       </Pager>
 
-      <Fading controls={controls} style={[styles.bar, styles.bottomBar]}>
+      <FadingView controls={controls} style={[styles.bar, styles.bottomBar]}>
         <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.column}>
           {isVideo && !playback.failed && (
             <VideoControls key={file.uri} playback={playback} visible={controls.visible} />
@@ -107,7 +107,7 @@ export function Stage<T>(props: StageProps<T>) {
             {props.renderActions(item)}
           </View>
         </SafeAreaView>
-      </Fading>
+      </FadingView>
     </>
   );
 }
