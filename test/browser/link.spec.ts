@@ -91,10 +91,11 @@ test.describe('a link shared in', () => {
     web,
     linkScreen,
   }) => {
+    const requestedUrls = recordRequests(phone);
     phone.controls.shareText(`See ${web.origin}/sea.jpg`);
     await app.start();
     await expect(linkScreen.field).toHaveValue(`${web.origin}/sea.jpg`);
-    expect(web.requests).toEqual([]);
+    expect(requestedUrls).toEqual([]);
   });
 
   test('closes the screen that covers Link', async ({ app, phone, web, linkScreen }) => {

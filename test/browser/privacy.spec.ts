@@ -1,25 +1,9 @@
 import { statusFolderOf } from '../support/phone';
+import { recordRequests } from '../support/recordRequests';
 import { expect, sampleBytes, test, type TestPhone } from './support';
 
 const MARKER = 'zq7marker';
 const LOCAL_URL_PATTERN = /^(blob:|data:|http:\/\/(localhost|127\.0\.0\.1):)/;
-
-/** Returns a live list of every URL passed to a network port of `phone`. */
-function recordRequestUrls({ ports }: TestPhone): string[] {
-  const urls: string[] = [];
-  for (const [port, methodName] of [
-    [ports.http, 'headers'],
-    [ports.http, 'range'],
-    [ports.transfer, 'run'],
-  ]) {
-    const originalMethod = port[methodName];
-    port[methodName] = (request) => {
-      urls.push(request.url);
-      return originalMethod(request);
-    };
-  }
-  return urls;
-}
 
 async function readStoredValues({ ports }: TestPhone) {
   const keys = await ports.keyValue.keys();
@@ -37,7 +21,7 @@ test('no URL, file name, directory URI or search text leaks from any feature', a
   const pageRequestUrls: string[] = [];
   page.on('console', (message) => consoleMessages.push(message.text()));
   page.on('request', (request) => pageRequestUrls.push(request.url()));
-  const portRequestUrls = recordRequestUrls(phone);
+  const portRequestUrls = recordRequests(phone);
   const getTextbox = (name: string) => page.getByRole('textbox', { name });
   const toast = page.getByRole('status').last();
 
@@ -102,11 +86,13 @@ test('no URL, file name, directory URI or search text leaks from any feature', a
     await expect(toast).toContainText('Downloaded');
   });
 
-  await test.step('search for and rename a file', async () => {
+  await test.step('search for, favourite and rename a file', async () => {
     await app.tab('Library').click();
     await getTextbox('Search').fill(`${MARKER}.mp4`);
     await triggerCrash('Library');
     await page.getByRole('button', { name: `${MARKER}.mp4` }).click();
+    await app.button('Favourite').click();
+    await expect(app.button('Favourite')).toHaveAttribute('aria-pressed', 'true');
     await app.button('Rename').click();
     await getTextbox('Name').fill(`my ${MARKER}`);
     await getTextbox('Name').press('Enter');
@@ -115,15 +101,26 @@ test('no URL, file name, directory URI or search text leaks from any feature', a
     await app.back();
   });
 
-  await test.step('delete a file and run the background task', async () => {
+  await test.step('delete a file and open the history', async () => {
     await app.button('Select').click();
     await app.button('Select all').click();
     await app.button('Delete').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
     await expect(toast).toContainText('deleted');
     await app.button('Storage & History').click();
-    await app.runBackgroundTask();
+    await expect(page.getByTestId('history-entry').first()).toBeVisible();
     await triggerCrash('Storage');
+    await app.back();
+  });
+
+  await test.step('autosave a status in the background task', async () => {
+    await app.tab('Settings').click();
+    await page.getByRole('switch', { name: 'Autosave' }).click();
+    await page.getByRole('switch', { name: 'Also in the background' }).click();
+    const { name } = phone.addStatus({ folder: statusDirectory, name: `${MARKER}-2.jpg` });
+    await app.runBackgroundTask();
+    expect(phone.galleryNames()).toContain(name);
+    await triggerCrash('Settings');
   });
 
   expect(JSON.stringify([app.reports, app.ads.loads, consoleMessages])).not.toContain(MARKER);

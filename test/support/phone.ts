@@ -11,6 +11,7 @@ import {
   statusFolderOf,
   type NodePhoneOptions,
 } from '../../dev/phone';
+import { blockExternalRequests } from './recordRequests';
 
 export { documentUriOf, statusFolderOf, treeUriOf } from '../../dev/phone';
 
@@ -47,6 +48,7 @@ const uniqueBytes = (kind: MediaKind) =>
 export function createTestPhone({ bytesOf = uniqueBytes, ...options }: TestPhoneOptions = {}) {
   const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'amberkeep-'));
   const { ports, controls } = createNodePhone({ ...options, dir });
+  blockExternalRequests(ports);
 
   const kindOf = ({ kind, name }: FileOptions) =>
     kind ?? (name?.endsWith('.mp4') ? 'video' : 'image');

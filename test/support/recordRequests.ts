@@ -1,13 +1,28 @@
-import { PortError } from '@/ports';
+import { PortError, type HttpRequest, type Ports } from '@/ports';
 
-/** Lists every URL that the phone is asked to check, and lets only loopback ones through. */
-export function recordRequests({ ports }) {
-  const requested = [];
-  const { headers } = ports.http;
-  ports.http.headers = async (request) => {
-    requested.push(request.url);
-    if (new URL(request.url).hostname !== '127.0.0.1') throw new PortError('host-not-found');
-    return headers(request);
+const LOOPBACK_URL_PATTERN = /^https?:\/\/(127\.0\.0\.1|localhost)(:\d+)?(\/|$)/;
+
+/** Calls `onRequest` before each request of the network ports. If it throws, the request rejects. */
+function interceptRequests({ http, transfer }: Ports, onRequest: (url: string) => void) {
+  const wrapMethod = (sendRequest) => async (request: HttpRequest) => {
+    onRequest(request.url);
+    return sendRequest(request);
   };
-  return requested;
+  http.headers = wrapMethod(http.headers);
+  http.range = wrapMethod(http.range);
+  transfer.run = wrapMethod(transfer.run);
+}
+
+/** Rejects each request to a non-loopback host before any DNS query is sent. */
+export function blockExternalRequests(ports: Ports) {
+  interceptRequests(ports, (url) => {
+    if (!LOOPBACK_URL_PATTERN.test(url)) throw new PortError('host-not-found');
+  });
+}
+
+/** Returns a live list of every URL passed to the network ports. */
+export function recordRequests({ ports }: { ports: Ports }): string[] {
+  const requestedUrls: string[] = [];
+  interceptRequests(ports, (url) => requestedUrls.push(url));
+  return requestedUrls;
 }
