@@ -1,6 +1,6 @@
-import { KIB } from '@/constants/limits';
+import { KIB, MINUTE_MS } from '@/constants/limits';
 import { mediaBytes } from '../support/mediaBytes';
-import { HALF_SIZE, test, VIDEO_BYTES } from './linkScreen';
+import { HALF_SIZE, STALLED_VIDEO, test, VIDEO_BYTES } from './linkScreen';
 import { expect } from './support';
 
 // The remaining half, plus one 64 KiB comparison for the replacement and one for the resume.
@@ -14,7 +14,7 @@ async function submitNewUrl(page, url: string) {
 
 test.beforeEach(async ({ app, page, web, linkScreen }) => {
   await page.clock.install();
-  const file = web.serve('/old/trip.mp4', { body: VIDEO_BYTES, holdAt: HALF_SIZE });
+  const file = web.serve('/old/trip.mp4', STALLED_VIDEO);
   await linkScreen.openScreen();
   await linkScreen.downloadLink(file.url);
   await expect(linkScreen.getJob('trip.mp4')).toContainText('50%');
@@ -50,11 +50,11 @@ test('Replace link reports being offline', async ({ app, page, phone, web }) => 
 test('dismissing Replace link aborts its check', async ({ app, page, web }) => {
   const newFile = web.serve('/new/trip.mp4', { silent: true });
   await app.button('Replace link').click();
+  // With the page's timers paused, the check's own timeout cannot close the request.
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
   await submitNewUrl(page, newFile.url);
   await expect.poll(() => newFile.requests.length).toBeGreaterThan(0);
 
-  // With the page's timers paused, the check's own timeout cannot close the request.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
   await app.back();
   await expect.poll(() => newFile.requests.every(({ closed }) => closed)).toBe(true);
 });

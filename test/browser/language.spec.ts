@@ -1,8 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import arabic from '@/locales/ar.json';
-import { createSettingsService } from '@/services/settings';
 import { addStatuses, tile } from './statusGrid';
-import { expect, test, type TestPhone } from './support';
+import { expect, test } from './support';
 
 async function getLeftEdge(locator: Locator): Promise<number> {
   await expect(locator).toBeVisible();
@@ -30,12 +29,6 @@ async function chooseLanguage(page: Page, languageName: string) {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Language' }).click();
   await page.getByRole('radio', { name: languageName }).click();
-}
-
-async function readStoredLanguage(phone: TestPhone) {
-  const settings = createSettingsService({ ports: phone.ports });
-  await settings.load();
-  return settings.store.getState().language;
 }
 
 test.describe('with German as the system language', () => {
@@ -68,10 +61,10 @@ test('a language chosen in Settings applies at once', async ({ app, page }) => {
   await expect(page.getByRole('heading', { name: 'Paramètres' })).toBeVisible();
 });
 
-test('a language chosen in Settings survives a restart', async ({ app, page, phone }) => {
+test('a language chosen in Settings persists across a restart', async ({ app, page }) => {
   await app.start();
   await chooseLanguage(page, 'Français');
-  await expect.poll(() => readStoredLanguage(phone)).toBe('fr');
+  await expect.poll(app.readSettings).toMatchObject({ language: 'fr' });
 
   await app.restart();
 

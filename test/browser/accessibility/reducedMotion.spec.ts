@@ -1,4 +1,5 @@
-import { expect, sampleBytes, test } from '../support';
+import { STALLED_VIDEO, test } from '../linkScreen';
+import { expect } from '../support';
 
 const PREFERENCES = [
   { reducedMotion: 'no-preference', pressedScale: 0.96, pressedOpacity: 1, animationCount: 1 },
@@ -31,17 +32,12 @@ for (const { reducedMotion, pressedScale, pressedOpacity, animationCount } of PR
       app,
       page,
       web,
+      linkScreen,
     }) => {
-      const { url } = web.serve('/a.mp4', {
-        body: sampleBytes('video'),
-        noLength: true,
-        holdAt: 70_000,
-      });
+      const { url } = web.serve('/a.mp4', { ...STALLED_VIDEO, noLength: true });
       await app.tab('Link').click();
-      await page.getByRole('textbox', { name: 'Link' }).fill(url);
-      await app.button('Check').click();
-      await app.button('Download').click();
-      await page.getByText('70 kB received').waitFor();
+      await linkScreen.downloadLink(url);
+      await page.getByText('1 MB received').waitFor();
 
       const progressBar = page.getByRole('progressbar');
       expect(await progressBar.evaluate((bar) => bar.getAnimations({ subtree: true }).length)).toBe(

@@ -1,12 +1,6 @@
 import { DAY_MS } from '@/constants/limits';
-import { sampleBytes } from '../support';
-import { expect, STATUS_NAME, test } from './fixtures';
+import { createSizedFile, expect, STATUS_NAME, test } from './fixtures';
 import { performPinch } from './gestures';
-
-const createPaddedPhoto = (name: string, paddingBytes: number) => ({
-  name,
-  bytes: Buffer.concat([sampleBytes('image'), Buffer.alloc(paddingBytes)]),
-});
 
 test('the empty state links to Statuses', async ({ app, page, library }) => {
   await library.openWithFiles([]);
@@ -85,9 +79,9 @@ test('Show all files resets the search and the tab', async ({ app, library }) =>
 test('sorts by date, name and size in both directions', async ({ library }) => {
   const [day10, beach, day2] = ['day 10.jpg', 'beach.jpg', 'Day 2.jpg'];
   await library.openWithFiles([
-    createPaddedPhoto(day10, 2000),
-    createPaddedPhoto(beach, 3000),
-    createPaddedPhoto(day2, 1000),
+    createSizedFile(day10, 2),
+    createSizedFile(beach, 3),
+    createSizedFile(day2, 1),
   ]);
   const expectedBySort = {
     'Name, A to Z': [beach, day2, day10],

@@ -1,15 +1,20 @@
 import type { Page } from '@playwright/test';
 import { SECOND_MS } from '@/constants/limits';
 import type { Settings } from '@/models/settings';
-import { createSettingsService } from '@/services/settings';
 import type { FileOptions } from '../../support/phone';
-import { expect, test as base, type AppDriver, type TestPhone } from '../support';
+import { expect, sampleBytes, test as base, type AppDriver, type TestPhone } from '../support';
 
 export { expect };
 
 /** An adopted file with 32 hex digits for a name is attributed to WhatsApp. */
 export const STATUS_NAME = `${'5e'.repeat(16)}.jpg`;
 export const SORT_BY_NAME = { sort: 'name', sortDescending: false } as const;
+
+/** Returns a decodable file that is zero-padded to `megabytes`. */
+export function createSizedFile(name: string, megabytes: number): FileOptions {
+  const sample = sampleBytes(name.endsWith('.mp4') ? 'video' : 'image');
+  return { name, bytes: Buffer.concat([sample], megabytes * 1e6) };
+}
 
 interface Fixtures {
   library: ReturnType<typeof createLibraryDriver>;
@@ -38,12 +43,6 @@ function createLibraryDriver(app: AppDriver, page: Page, phone: TestPhone) {
         .map((tile) => tile.name),
     );
 
-  async function readStoredSettings() {
-    const settings = createSettingsService(phone);
-    await settings.load();
-    return settings.store.getState();
-  }
-
   return {
     dialog,
     nameField,
@@ -54,7 +53,7 @@ function createLibraryDriver(app: AppDriver, page: Page, phone: TestPhone) {
     getNames,
     expectNames: (expected: string[]) => expect.poll(getNames).toEqual(expected),
     expectStoredSettings: (expected: Partial<Settings>) =>
-      expect.poll(readStoredSettings).toMatchObject(expected),
+      expect.poll(app.readSettings).toMatchObject(expected),
 
     /** Adds `files` to the gallery, newest first, and opens the Library tab. */
     async openWithFiles(files: (string | FileOptions)[], settings: Partial<Settings> = {}) {

@@ -6,15 +6,16 @@ import { expect, test } from './fixtures';
 import { performPinch } from './gestures';
 
 const FILE_COUNT = 10_000;
+// Fixed, because the time of day decides where the day headings split the rows.
+const NEWEST_FILE_TIME = new Date(2024, 4, 17, 12).getTime();
 
 /** Makes the gallery port list `FILE_COUNT` files, 48 a day, that are not on disk. */
 async function seedLibrary({ ports }: TestPhone) {
-  const now = Date.now();
   const files = Array.from({ length: FILE_COUNT }, (_, index) => ({
     uri: `content://media/external/images/media/${index + 1}`,
     name: `${index}.jpg`,
     kind: 'image' as const,
-    modifiedAt: now - (index * HOUR_MS) / 2,
+    modifiedAt: NEWEST_FILE_TIME - (index * HOUR_MS) / 2,
     durationMs: null,
   }));
   ports.gallery.list = async () => files;
@@ -90,41 +91,34 @@ test.describe('with 10,000 files', () => {
     await expect(library.getTile('18.jpg')).toBeInViewport();
   });
 
-  test('a search scrolls to the first result', async ({ app, library }) => {
-    await app.start();
-    await app.tab('Library').click();
-    await waitForAllRecords(library.grid);
-    await library.grid.evaluate((grid) => void (grid.scrollTop = 50_000));
-    await expect(library.getTile('0.jpg')).toBeHidden();
+  test.describe('after scrolling down', () => {
+    test.beforeEach(async ({ app, library }) => {
+      await app.start();
+      await app.tab('Library').click();
+      await waitForAllRecords(library.grid);
+      await library.grid.evaluate((grid) => void (grid.scrollTop = 50_000));
+      await expect(library.getTile('0.jpg')).toBeHidden();
+    });
 
-    await library.searchField.fill('99');
-    await expect(library.getTile('99.jpg')).toBeInViewport();
-  });
+    test('a search scrolls to the first result', async ({ library }) => {
+      await library.searchField.fill('99');
+      await expect(library.getTile('99.jpg')).toBeInViewport();
+    });
 
-  test('pressing the active tab scrolls to the top', async ({ app, library }) => {
-    await app.start();
-    await app.tab('Library').click();
-    await waitForAllRecords(library.grid);
-    await library.grid.evaluate((grid) => void (grid.scrollTop = 50_000));
-    await expect(library.getTile('0.jpg')).toBeHidden();
+    test('pressing the active tab scrolls to the top', async ({ app, library }) => {
+      await app.tab('Library').click();
+      await expect(library.getTile('0.jpg')).toBeInViewport();
+    });
 
-    await app.tab('Library').click();
-    await expect(library.getTile('0.jpg')).toBeInViewport();
-  });
+    test('a pinch keeps the visible files in the viewport', async ({ library }) => {
+      const names = await library.getNames();
+      const middleTile = library.getTile(names[Math.floor(names.length / 2)]);
+      await expect(middleTile).toBeInViewport();
 
-  test('a pinch keeps the visible files in the viewport', async ({ app, library }) => {
-    await app.start();
-    await app.tab('Library').click();
-    await waitForAllRecords(library.grid);
-    await library.grid.evaluate((grid) => void (grid.scrollTop = 50_000));
-    await expect(library.getTile('0.jpg')).toBeHidden();
-    const names = await library.getNames();
-    const middleTile = library.getTile(names[Math.floor(names.length / 2)]);
-    await expect(middleTile).toBeInViewport();
-
-    await performPinch(library.grid, 300, 40);
-    await library.expectStoredSettings({ columns: 5 });
-    await expect(middleTile).toBeInViewport();
+      await performPinch(library.grid, 300, 40);
+      await library.expectStoredSettings({ columns: 5 });
+      await expect(middleTile).toBeInViewport();
+    });
   });
 
   test('selecting one file re-renders one tile and no thumbnail', async ({ app, library }) => {

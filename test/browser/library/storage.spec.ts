@@ -1,13 +1,8 @@
 import { DAY_MS } from '@/constants/limits';
 import type { HistoryEntry } from '@/models/history';
 import { createHistoryService } from '@/services/history';
-import { sampleBytes, type TestPhone } from '../support';
-import { expect, STATUS_NAME, test } from './fixtures';
-
-function createSizedFile(name: string, megabytes: number) {
-  const sample = sampleBytes(name.endsWith('.mp4') ? 'video' : 'image');
-  return { name, bytes: Buffer.concat([sample], megabytes * 1e6) };
-}
+import type { TestPhone } from '../support';
+import { createSizedFile, expect, STATUS_NAME, test } from './fixtures';
 
 async function addHistoryEntry(
   { ports }: TestPhone,
