@@ -35,13 +35,13 @@ it('holds no web renderer and no sample media', () => {
 
 it.each(Object.entries(UNSUPPORTED_APIS))('uses no unsupported %s', (kind, pattern) => {
   // A library's file is reported by its package name, and one of the app's by its path.
-  const users = findUsages(sources, pattern).map(
+  const usageLocations = findUsages(sources, pattern).map(
     (file) => /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(file)?.[1] ?? file,
   );
   const expected = UNREACHABLE_USAGES.filter(([usageKind]) => usageKind === kind).map(
     ([, packageName]) => packageName,
   );
-  expect(new Set(users)).toEqual(new Set(expected));
+  expect(new Set(usageLocations)).toEqual(new Set(expected));
 });
 
 it("uses no browser-only API in the app's own files", () => {

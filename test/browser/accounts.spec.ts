@@ -71,7 +71,7 @@ test('forgetting an account keeps its saves, and takes the menu away', async ({ 
   await expect.poll(phone.galleryNames).toEqual(['home.jpg', 'work.jpg']);
 });
 
-test('adding a folder that is already granted says so', async ({ app, page }) => {
+test('adding a directory that is already granted shows a message', async ({ app, page }) => {
   await app.start();
   await app.tab('Settings').click();
   await app.button('Accounts').click();

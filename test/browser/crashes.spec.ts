@@ -12,7 +12,7 @@ test('acceptance 12: with crash reports off, a test crash sends no payload', asy
   await app.crashRender();
   await app.button('Retry').click();
 
-  // Payloads arrive in order, so a lone later payload proves that no earlier one was sent.
+  // Payloads arrive in order, so a single later payload proves that no earlier one was sent.
   await app.tab('Settings').click();
   await page.getByRole('switch', { name: 'Crash reports' }).click();
   await app.crash('error');

@@ -66,7 +66,7 @@ test('the camera folder is refused, with the reason', async ({ app, page, phone 
   await expect(app.tiles).toHaveCount(0);
 });
 
-test('cancelling the picker leads back, to the help for newer layouts', async ({
+test('cancelling the picker returns to Onboarding, which links to Help', async ({
   app,
   page,
   phone,

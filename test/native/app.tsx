@@ -41,7 +41,7 @@ export function renderFreshInstall() {
   render(<App services={createServiceContainer(phone.ports)} />);
 }
 
-/** Renders the app after onboarding, with the standard Statuses folder granted. */
+/** Renders the app after onboarding, with the standard Statuses directory granted. */
 export async function renderApp(overrides: Partial<Settings> = {}) {
   const uri = phone.grant();
   const settings = createSettingsService({ ports: phone.ports });

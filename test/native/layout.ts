@@ -12,7 +12,7 @@ export async function loadLayoutEngine() {
   yoga ??= await loadYoga();
 }
 
-export function getText(view: HostView | string): string {
+function getText(view: HostView | string): string {
   return typeof view === 'string' ? view : (view.children ?? []).map(getText).join('');
 }
 

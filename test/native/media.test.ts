@@ -13,7 +13,7 @@ const findTile = (name: string) => screen.findByRole('button', { name: new RegEx
 const getCachePolicy = () => screen.UNSAFE_getByType(Image).props.cachePolicy;
 const getScrubber = () => screen.getByLabelText('Position in the video');
 
-async function openLibraryWith(name: string) {
+async function openLibraryWithFile(name: string) {
   phone.addToGallery({ name });
   await renderApp();
   await pressControl('tab', 'Library');
@@ -21,14 +21,14 @@ async function openLibraryWith(name: string) {
 }
 
 async function openVideo() {
-  await openLibraryWith('clip.mp4');
+  await openLibraryWithFile('clip.mp4');
   await pressControl('button', /^clip\.mp4/);
   await screen.findByRole('button', { name: 'Pause' });
 }
 
 describe('the search keyboard', () => {
   it.each(['press', 'longPress'])('is dismissed by a %s on a tile', async (eventName) => {
-    const tile = await openLibraryWith('photo.jpg');
+    const tile = await openLibraryWithFile('photo.jpg');
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
     fireEvent(tile, eventName);
     await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
@@ -39,12 +39,12 @@ describe('the image cache', () => {
   it.each([
     ['cached.jpg', 'memory'],
     ['cached.mp4', 'memory-disk'],
-  ])('holds the saved file %s in %s', async (name, expectedPolicy) => {
-    await openLibraryWith(name);
+  ])('stores the saved file %s in %s', async (name, expectedPolicy) => {
+    await openLibraryWithFile(name);
     expect(getCachePolicy()).toBe(expectedPolicy);
   });
 
-  it('holds a status video in memory only', async () => {
+  it('stores a status video in memory only', async () => {
     phone.addStatus({ name: 'status.mp4' });
     await renderApp();
     await pressControl('tab', /^Videos/);
@@ -62,7 +62,7 @@ describe('the image cache', () => {
   });
 
   it('is bypassed for a photo that was edited in the Gallery', async () => {
-    await openLibraryWith('edited.jpg');
+    await openLibraryWithFile('edited.jpg');
     const initialImage = screen.UNSAFE_getByType(Image).instance;
 
     phone.controls.setForeground(false);
@@ -99,17 +99,20 @@ describe('the scrubber', () => {
 it.each([
   { screenReaderEnabled: false, expectedVisible: false },
   { screenReaderEnabled: true, expectedVisible: true },
-])('after the idle timeout of the controls: %j', async (example) => {
-  const scheduleTimer = jest.spyOn(phone.ports.clock, 'after');
-  phone.controls.setScreenReaderEnabled(example.screenReaderEnabled);
-  await openVideo();
+])(
+  'the idle timeout leaves controls.visible $expectedVisible if screenReaderEnabled is $screenReaderEnabled',
+  async ({ screenReaderEnabled, expectedVisible }) => {
+    const scheduleTimer = jest.spyOn(phone.ports.clock, 'after');
+    phone.controls.setScreenReaderEnabled(screenReaderEnabled);
+    await openVideo();
 
-  const [, onTimeout] = scheduleTimer.mock.calls.findLast(([ms]) => ms === CONTROLS_TIMEOUT_MS);
-  await act(async () => onTimeout());
+    const [, onTimeout] = scheduleTimer.mock.calls.findLast(([ms]) => ms === CONTROLS_TIMEOUT_MS);
+    await act(async () => onTimeout());
 
-  const { controls } = screen.UNSAFE_getAllByType(FadingView)[0].props;
-  expect(controls.visible).toBe(example.expectedVisible);
-});
+    const { controls } = screen.UNSAFE_getAllByType(FadingView)[0].props;
+    expect(controls.visible).toBe(expectedVisible);
+  },
+);
 
 it('disables pull to refresh when a second pointer touches the grid', async () => {
   phone.addStatus({ name: 'status.jpg' });

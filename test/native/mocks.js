@@ -3,7 +3,7 @@
 // Hermes lacks this constructor, so the app must install its polyfill.
 delete Intl.PluralRules;
 
-// Replaces only the native half of each library, with its maker's mock where one exists.
+// Replaces only the native module of each library, with its official mock where one exists.
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>

@@ -81,7 +81,7 @@ export function seededStatuses(phone: MemoryPhone, count: number, seed = 2): Sta
   );
 }
 
-/** Describes the files of a Statuses folder, newest first. A quarter of them are videos. */
+/** Describes the files of a Statuses directory, newest first. A quarter of them are videos. */
 export function generateStatusFiles(count: number, seed: number) {
   const random = createRandom(seed);
   return Array.from({ length: count }, (_, index) => {

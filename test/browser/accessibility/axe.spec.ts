@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support';
-import { createTourContext } from './tourContext';
-import { TOURS } from './tours';
+import { createScenarioContext } from './scenarioContext';
+import { SCENARIOS } from './scenarios';
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   // Legacy mode opens no second page, which only cross-origin frames need.
@@ -16,22 +16,22 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`${colorScheme} theme`, () => {
     test.use({ colorScheme });
 
-    for (const [tourName, runTour] of Object.entries(TOURS)) {
-      test(`axe finds no serious or critical violation: ${tourName}`, async ({
+    for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+      test(`axe finds no serious or critical violation: ${scenarioName}`, async ({
         app,
         page,
         phone,
         web,
       }) => {
         test.slow();
-        const context = await createTourContext(
+        const context = await createScenarioContext(
           { app, page, phone, web },
           'en',
           async (stateName) => {
             expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
           },
         );
-        await runTour(context);
+        await runScenario(context);
       });
     }
   });

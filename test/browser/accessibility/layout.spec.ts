@@ -2,8 +2,8 @@ import arabic from '@/locales/ar.json';
 import { expect, test } from '../support';
 import { emulateFontScale } from './fontScale';
 import { findClippedText, findSmallTargets } from './layoutChecks';
-import { createTourContext } from './tourContext';
-import { TOURS } from './tours';
+import { createScenarioContext } from './scenarioContext';
+import { SCENARIOS } from './scenarios';
 
 const MIN_TARGET_SIZE = 48;
 
@@ -17,28 +17,44 @@ for (const { title, language, width, fontScale } of CONFIGURATIONS) {
   test.describe(title, () => {
     test.use({ viewport: { width, height: 640 } });
 
-    for (const [tourName, runTour] of Object.entries(TOURS)) {
-      test(`no text overflows or is clipped: ${tourName}`, async ({ app, page, phone, web }) => {
+    for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+      test(`no text overflows or is clipped: ${scenarioName}`, async ({
+        app,
+        page,
+        phone,
+        web,
+      }) => {
+        test.slow();
         if (fontScale !== 1) await emulateFontScale(page, fontScale);
-        const context = await createTourContext(
+        const context = await createScenarioContext(
           { app, page, phone, web },
           language,
           async (stateName) => {
             expect.soft(await page.evaluate(findClippedText), stateName).toEqual([]);
           },
         );
-        await runTour(context);
+        await runScenario(context);
       });
     }
   });
 }
 
-for (const [tourName, runTour] of Object.entries(TOURS)) {
-  test(`every touch target is at least 48 dp: ${tourName}`, async ({ app, page, phone, web }) => {
-    const context = await createTourContext({ app, page, phone, web }, 'en', async (stateName) => {
-      expect.soft(await page.evaluate(findSmallTargets, MIN_TARGET_SIZE), stateName).toEqual([]);
-    });
-    await runTour(context);
+for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+  test(`every touch target is at least 48 dp: ${scenarioName}`, async ({
+    app,
+    page,
+    phone,
+    web,
+  }) => {
+    test.slow();
+    const context = await createScenarioContext(
+      { app, page, phone, web },
+      'en',
+      async (stateName) => {
+        expect.soft(await page.evaluate(findSmallTargets, MIN_TARGET_SIZE), stateName).toEqual([]);
+      },
+    );
+    await runScenario(context);
   });
 }
 

@@ -32,14 +32,14 @@ async function dispatchTouches(target: Locator, paths: TouchPath[]) {
 }
 
 /** Swipes through the centre of `target`. A negative `distance` moves left. */
-export const swipeAcross = (target: Locator, distance: number) =>
+export const performSwipe = (target: Locator, distance: number) =>
   dispatchTouches(target, [{ startX: -distance / 2, endX: distance / 2 }]);
 
 /** Swipes from the centre of `target`. A negative `distance` moves left. */
-export const swipeFrom = (target: Locator, distance: number) =>
+export const performSwipeFromCentre = (target: Locator, distance: number) =>
   dispatchTouches(target, [{ startX: 0, endX: distance }]);
 
-export const swipeDown = (target: Locator, distanceY: number) =>
+export const performDownwardSwipe = (target: Locator, distanceY: number) =>
   dispatchTouches(target, [{ startX: 0, endX: 0, distanceY }]);
 
 /** `startSpan` and `endSpan` are the distances between the two touch points. */

@@ -1,7 +1,12 @@
 import fs from 'node:fs';
 import { HOUR_MS } from '@/constants/limits';
 import { expect, test } from './fixtures';
-import { performPinch, swipeAcross, swipeDown, swipeFrom } from './gestures';
+import {
+  performPinch,
+  performSwipe,
+  performDownwardSwipe,
+  performSwipeFromCentre,
+} from './gestures';
 
 test.use({ hasTouch: true });
 
@@ -11,7 +16,7 @@ test('a swipe pages through the filtered list', async ({ app, library, viewer })
   await library.getTile('a.jpg').click();
   await viewer.expectPage('a.jpg');
 
-  await swipeAcross(viewer.root, -220);
+  await performSwipe(viewer.root, -220);
   await viewer.expectPage('b.jpg');
   await expect(viewer.root).toContainText('2 of 2');
 });
@@ -20,9 +25,9 @@ test('a swipe past the last page is ignored', async ({ library, viewer }) => {
   await library.openWithFiles(['a.jpg', 'b.jpg']);
   await library.getTile('b.jpg').click();
   await viewer.expectPage('b.jpg');
-  await swipeAcross(viewer.root, -220);
+  await performSwipe(viewer.root, -220);
   await viewer.expectPage('b.jpg');
-  await swipeAcross(viewer.root, 220);
+  await performSwipe(viewer.root, 220);
   await viewer.expectPage('a.jpg');
 });
 
@@ -30,7 +35,7 @@ test('a swipe that starts on the Next button moves one page', async ({ app, libr
   await library.openWithFiles(['a.jpg', 'b.jpg', 'c.jpg']);
   await library.getTile('a.jpg').click();
   await viewer.expectPage('a.jpg');
-  await swipeFrom(app.button('Next'), -220);
+  await performSwipeFromCentre(app.button('Next'), -220);
   await viewer.expectPage('b.jpg');
   await expect(viewer.title).toHaveText('b.jpg');
 });
@@ -46,7 +51,7 @@ test('a swipe to the right shows the next page in Arabic', async ({
   await app.start({ language: 'ar' });
   await library.getTile('a.jpg').click();
   await viewer.expectPage('a.jpg');
-  await swipeAcross(viewer.root, 220);
+  await performSwipe(viewer.root, 220);
   await viewer.expectPage('b.jpg');
 });
 
@@ -54,9 +59,9 @@ test('only a long downward swipe closes the viewer', async ({ library, viewer })
   await library.openWithFiles(['a.jpg']);
   await library.getTile('a.jpg').click();
   await viewer.expectPage('a.jpg');
-  await swipeDown(viewer.root, 100);
+  await performDownwardSwipe(viewer.root, 100);
   await viewer.expectPage('a.jpg');
-  await swipeDown(viewer.root, 300);
+  await performDownwardSwipe(viewer.root, 300);
   await expect(viewer.root).toBeHidden();
 });
 
@@ -105,13 +110,13 @@ test('paging is disabled only while zoomed', async ({ library, viewer }) => {
   await viewer.expectPage('a.jpg');
   await performPinch(viewer.root, 100, 240);
   await expect.poll(viewer.getZoomScale).toBeGreaterThan(1.2);
-  await swipeAcross(viewer.root, -300);
-  await swipeAcross(viewer.root, -300);
+  await performSwipe(viewer.root, -300);
+  await performSwipe(viewer.root, -300);
   await expect(viewer.title).toHaveText('a.jpg');
 
   await performPinch(viewer.root, 300, 40);
   await viewer.expectPage('a.jpg');
-  await swipeAcross(viewer.root, -220);
+  await performSwipe(viewer.root, -220);
   await viewer.expectPage('b.jpg');
 });
 

@@ -20,21 +20,24 @@ describe('on a phone that behaves otherwise than expected', () => {
     [{ moviesWritable: false }, 'Pictures', 0],
     [{ rowOnMove: 'stays-behind' }, 'Pictures', 0],
     [{ ownFilesWritable: false }, 'Pictures', 2],
-  ])('with %j, videos go to %s and can be renamed and deleted', async (habits, root, dialogs) => {
-    const phone = startAndroidPhone(habits);
-    const { gallery, files } = phone.ports;
-    const [first, second] = [await save(phone, 'a.mp4'), await save(phone, 'b.mp4')];
-    expect(await gallery.list()).toEqual([first, second]);
+  ])(
+    'with %j, videos go to %s and can be renamed and deleted',
+    async (deviceBehaviour, expectedRoot, expectedDialogCount) => {
+      const phone = startAndroidPhone(deviceBehaviour);
+      const { gallery, files } = phone.ports;
+      const [first, second] = [await save(phone, 'a.mp4'), await save(phone, 'b.mp4')];
+      expect(await gallery.list()).toEqual([first, second]);
 
-    const renamed = await gallery.rename(first.uri, 'trip.mp4');
-    await gallery.remove(second.uri);
+      const renamed = await gallery.rename(first.uri, 'trip.mp4');
+      await gallery.remove(second.uri);
 
-    expect(renamed).toMatchObject({ name: 'trip.mp4', kind: 'video' });
-    expect(await createAndroidPorts().gallery.list()).toEqual([renamed]);
-    expect(galleryOnDisk(phone)).toEqual({ [`${root}/Amberkeep/trip.mp4`]: 'a.mp4' });
-    expect(await files.list(['cache', 'staging'])).toEqual([]);
-    expect(phone.controls.seen.deleteDialogs).toBe(dialogs);
-  });
+      expect(renamed).toMatchObject({ name: 'trip.mp4', kind: 'video' });
+      expect(await createAndroidPorts().gallery.list()).toEqual([renamed]);
+      expect(galleryOnDisk(phone)).toEqual({ [`${expectedRoot}/Amberkeep/trip.mp4`]: 'a.mp4' });
+      expect(await files.list(['cache', 'staging'])).toEqual([]);
+      expect(phone.controls.seen.deleteDialogs).toBe(expectedDialogCount);
+    },
+  );
 
   it('tries the move again with the next video', async () => {
     const phone = startAndroidPhone({ moviesWritable: false });

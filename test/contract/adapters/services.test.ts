@@ -35,7 +35,7 @@ function viewInWhatsApp(phone: AndroidPhone, name: string, bytes: Uint8Array | s
   fs.utimesSync(putStatus(phone, name, bytes).file, LONG_AGO, LONG_AGO);
 }
 
-async function grantFolder(phone: AndroidPhone, { statuses }: ServiceContainer) {
+async function grantDirectory(phone: AndroidPhone, { statuses }: ServiceContainer) {
   phone.controls.revoke();
   expect(await statuses.grant('standard')).toMatchObject({ result: 'granted' });
   await statuses.scan();
@@ -43,7 +43,7 @@ async function grantFolder(phone: AndroidPhone, { statuses }: ServiceContainer) 
   return Object.values(statuses.store.getState().listings).flatMap(({ items }) => items);
 }
 
-const savedIn = ({ library }: ServiceContainer) =>
+const listSavedMedia = ({ library }: ServiceContainer) =>
   library.query({ tab: 'all', search: '', favouritesOnly: false, sort: 'name', descending: false });
 
 const holds = ({ dir }: AndroidPhone, file: string, bytes: Buffer) =>
@@ -55,19 +55,21 @@ describe('the services on the Android adapters', () => {
     viewInWhatsApp(phone, 'a.jpg', PHOTO);
     viewInWhatsApp(phone, 'b.mp4', VIDEO);
     const app = await openApp();
-    const items = await grantFolder(phone, app);
+    const items = await grantDirectory(phone, app);
 
     expect(await app.statuses.save(items)).toEqual({ saved: 2, duplicates: 0, failures: [] });
     expect(await app.statuses.save(items)).toEqual({ saved: 0, duplicates: 2, failures: [] });
     expect(holds(phone, 'Movies/Amberkeep/b.mp4', VIDEO)).toBe(true);
 
-    const [photo, video] = savedIn(app);
+    const [photo, video] = listSavedMedia(app);
     expect(await app.library.rename(photo.id, 'trip [1]')).toMatchObject({ result: 'renamed' });
     expect(await app.library.remove([video.id])).toMatchObject({ removed: 1 });
 
     expect(phone.galleryApp.paths()).toEqual(['Pictures/Amberkeep/trip [1].jpg']);
     expect(holds(phone, 'Pictures/Amberkeep/trip [1].jpg', PHOTO)).toBe(true);
-    expect(savedIn(await openApp())).toMatchObject([{ id: photo.id, displayName: 'trip [1].jpg' }]);
+    expect(listSavedMedia(await openApp())).toMatchObject([
+      { id: photo.id, displayName: 'trip [1].jpg' },
+    ]);
     expect(phone.controls.seen.deleteDialogs).toBe(0);
   });
 
@@ -77,7 +79,7 @@ describe('the services on the Android adapters', () => {
       viewInWhatsApp(phone, `${index}.${index % 2 ? 'jpg' : 'mp4'}`, `status ${index}`);
     }
     const app = await openApp();
-    const items = await grantFolder(phone, app);
+    const items = await grantDirectory(phone, app);
     phone.resetCalls();
 
     expect(await app.statuses.save(items)).toMatchObject({ saved: 50 });
@@ -90,7 +92,7 @@ describe('the services on the Android adapters', () => {
     viewInWhatsApp(phone, '.nomedia', '');
     const app = await openApp();
     await app.settings.update({ autosave: true, backgroundAutosave: true });
-    await grantFolder(phone, app);
+    await grantDirectory(phone, app);
     await app.background.schedule();
     phone.controls.setForeground(false);
     phone.controls.closeWindow();
@@ -107,10 +109,10 @@ describe('the services on the Android adapters', () => {
     viewInWhatsApp(phone, 'a.jpg', PHOTO);
     viewInWhatsApp(phone, 'b.mp4', VIDEO);
     const app = await openApp();
-    await app.statuses.save(await grantFolder(phone, app));
+    await app.statuses.save(await grantDirectory(phone, app));
     phone.controls.loseRecords();
 
-    expect(savedIn(await openApp())).toMatchObject([
+    expect(listSavedMedia(await openApp())).toMatchObject([
       { displayName: 'a.jpg', kind: 'image', sizeBytes: PHOTO.length },
       { displayName: 'b.mp4', kind: 'video', sizeBytes: VIDEO.length },
     ]);
@@ -125,18 +127,18 @@ describe('the services on the Android adapters', () => {
     await before.links.check();
     await before.links.download();
     const [id] = before.downloads.store.getState().order;
-    const jobIn = (app: ServiceContainer) => app.downloads.store.getState().jobs[id];
+    const getJob = (app: ServiceContainer) => app.downloads.store.getState().jobs[id];
     // Progress is throttled, so the free space is what shows that the bytes have arrived.
     await expect.poll(phone.ports.files.freeBytes, WAIT).toBe(freeBefore - 400 * KIB);
     before.downloads.pause(id);
     await expect
-      .poll(() => jobIn(before), WAIT)
+      .poll(() => getJob(before), WAIT)
       .toMatchObject({ state: 'paused', doneBytes: 400 * KIB });
 
     const after = await openApp();
     file.release();
     after.downloads.resume(id);
-    await expect.poll(() => jobIn(after).state, WAIT).toBe('done');
+    await expect.poll(() => getJob(after).state, WAIT).toBe('done');
 
     expect(holds(phone, 'Movies/Amberkeep/clip[1].mp4', VIDEO)).toBe(true);
     expect(file.requests.at(-1)?.headers.range).toBe(`bytes=${400 * KIB}-`);

@@ -11,7 +11,7 @@ beforeEach(() => {
 });
 afterEach(() => phone.dispose());
 
-async function installWith(change) {
+async function installApp(change) {
   const app = createServiceContainer(phone.ports);
   const folders = [
     { uri: phone.grant(), edition: 'standard', label: null },
@@ -22,7 +22,7 @@ async function installWith(change) {
   return app;
 }
 
-async function runWithNoScreen() {
+async function runHeadlessTask() {
   phone.controls.setForeground(false);
   const app = createServiceContainer(phone.ports);
   await app.background.run();
@@ -33,26 +33,28 @@ test.each([
   [7, ['recent']],
   [30, ['recent', 'old']],
   [0, ['recent', 'old']],
-])('with a retention of %d days it leaves %j, and every file', async (days, kept) => {
-  const { history } = await installWith({ historyRetentionDays: days });
+])('with a retention of %d days it leaves %j, and every file', async (days, expectedNames) => {
+  const { history } = await installApp({ historyRetentionDays: days });
   const { name } = phone.addToGallery();
   for (const displayName of ['old', 'recent']) {
     await history.record({ jobId: displayName, displayName, source: 'web', result: 'done' });
     await clock.advance(4 * DAY_MS);
   }
 
-  await runWithNoScreen();
+  await runHeadlessTask();
 
   const restarted = createServiceContainer(phone.ports).history;
   await restarted.load();
-  expect(restarted.store.getState().entries.map((entry) => entry.displayName)).toEqual(kept);
+  expect(restarted.store.getState().entries.map((entry) => entry.displayName)).toEqual(
+    expectedNames,
+  );
   expect(phone.galleryNames()).toEqual([name]);
 });
 
 test('it saves from every granted folder, and notes when', async () => {
-  await installWith({ autosave: true, backgroundAutosave: true });
+  await installApp({ autosave: true, backgroundAutosave: true });
   const names = [phone.addStatus().name, phone.addStatus({ folder: BUSINESS_FOLDER }).name];
-  const { settings } = await runWithNoScreen();
+  const { settings } = await runHeadlessTask();
   expect(phone.galleryNames()).toEqual(names.sort());
   expect(settings.store.getState().backgroundRanAt).toBe(clock.now());
 });
@@ -60,15 +62,15 @@ test('it saves from every granted folder, and notes when', async () => {
 test.each([{ autosave: true }, { backgroundAutosave: true }])(
   '%j alone saves nothing',
   async (change) => {
-    await installWith(change);
+    await installApp(change);
     phone.addStatus();
-    await runWithNoScreen();
+    await runHeadlessTask();
     expect(phone.galleryNames()).toEqual([]);
   },
 );
 
 test('beside a save on screen it leaves one copy of each', async () => {
-  const app = await installWith({ autosave: true, backgroundAutosave: true });
+  const app = await installApp({ autosave: true, backgroundAutosave: true });
   const names = Array.from({ length: 12 }, () => phone.addStatus().name);
   await app.statuses.scan();
   const items = Object.values(app.statuses.store.getState().listings).flatMap(
@@ -86,19 +88,19 @@ test.each([
   [{ autosave: true, backgroundAutosave: false }, 24 * 60],
   [{ autosave: false, backgroundAutosave: true }, 24 * 60],
 ])('with %j it is scheduled every %d minutes', async (change, expectedMinutes) => {
-  const app = await installWith(change);
+  const app = await installApp(change);
   await app.background.schedule();
   expect(phone.controls.seen.scheduledMinutes).toBe(expectedMinutes);
 });
 
 test('it sweeps the expired copies of shared files', async () => {
-  const { sharing } = await installWith({});
+  const { sharing } = await installApp({});
   const { uri, name, bytes } = phone.addStatus();
   await sharing.share([{ uri, name, size: bytes.length, kind: 'image', modifiedAt: 0 }]);
   const listCopies = () => phone.ports.files.list(['cache', 'outgoing']);
   expect(await listCopies()).toHaveLength(1);
 
   clock.jump(DAY_MS);
-  await runWithNoScreen();
+  await runHeadlessTask();
   expect(await listCopies()).toEqual([]);
 });

@@ -15,7 +15,7 @@ test.each([
   { stepMs: 1, expectedStepCount: 12 },
   { stepMs: 5, expectedStepCount: 2 },
   { stepMs: 7, expectedStepCount: 1 },
-])('a slice holds $expectedStepCount steps of $stepMs ms', ({ stepMs, expectedStepCount }) => {
+])('a slice runs $expectedStepCount steps of $stepMs ms', ({ stepMs, expectedStepCount }) => {
   const yieldIfDue = createTimeSlicer(createShell(true));
   let stepCount = 0;
   while (vi.getTimerCount() === 0) {

@@ -11,7 +11,7 @@ import { mediaBytes } from '../../support/mediaBytes';
 const server = await startServerForFile();
 const body = mediaBytes('mp4', 400 * KIB);
 
-it('takes a download through a pause, an offline spell and a cut', async () => {
+it('completes a download after a pause, an offline period and a dropped connection', async () => {
   const { dir, ports, controls } = startAndroidPhone({}, [server.ca]);
   const clock = createManualClock();
   const { downloads } = createServiceContainer({ ...ports, clock });

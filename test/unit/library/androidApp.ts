@@ -17,9 +17,12 @@ export async function scanAndAutosave({ statuses }: ServiceContainer) {
   await statuses.keepUp();
 }
 
-/** All services on the Android adapters over the fakes, with both editions' folders granted. */
-export async function installAndroidApp(settings: Partial<Settings>, habits: Partial<Habits> = {}) {
-  const phone = startAndroidPhone(habits);
+/** All services on the Android adapters over the fakes, with both editions' directories granted. */
+export async function installAndroidApp(
+  settings: Partial<Settings>,
+  deviceBehaviour: Partial<Habits> = {},
+) {
+  const phone = startAndroidPhone(deviceBehaviour);
   const clock = createManualClock();
 
   /** Starts a new process on the same phone. */
@@ -33,9 +36,9 @@ export async function installAndroidApp(settings: Partial<Settings>, habits: Par
   function writeStatus(
     name: string,
     text: string,
-    { folder = STANDARD_FOLDER, ageMs = MINUTE_MS } = {},
+    { directory = STANDARD_FOLDER, ageMs = MINUTE_MS } = {},
   ) {
-    const filePath = path.join(phone.dir, folder, name);
+    const filePath = path.join(phone.dir, directory, name);
     const modifiedAt = new Date(clock.now() - ageMs);
     fs.writeFileSync(filePath, text);
     fs.utimesSync(filePath, modifiedAt, modifiedAt);
@@ -53,7 +56,7 @@ export async function installAndroidApp(settings: Partial<Settings>, habits: Par
     { uri: phone.controls.grant(BUSINESS_FOLDER), edition: 'business', label: null },
   ];
   writeStatus('.nomedia', '');
-  writeStatus('.nomedia', '', { folder: BUSINESS_FOLDER });
+  writeStatus('.nomedia', '', { directory: BUSINESS_FOLDER });
   const app = await startProcess();
   await app.settings.update({ folders, statusFolderUri: folders[0].uri, ...settings });
 

@@ -17,7 +17,7 @@ test('a scan with nothing new calls no port and does not update the store', asyn
   expect(library.store.getState()).toBe(state);
 });
 
-test('a delete marker is pruned once no folder lists the status', async () => {
+test('a delete marker is pruned once no directory lists the status', async () => {
   const { start, status, storedRecords } = createHarness();
   const library = await start();
   await library.remove([(await saved(library, status())).id]);

@@ -14,14 +14,14 @@ function interceptNativeCalls(handleCall: (callIndex: number, proceed: () => voi
   return () => callCount;
 }
 
-const HABITS = [{}, { rowOnMove: 'gets-new-id' }, { ownFilesWritable: false }];
+const DEVICE_BEHAVIOURS = [{}, { rowOnMove: 'gets-new-id' }, { ownFilesWritable: false }];
 const FAULT_KINDS = ['a kill', 'a failed query'];
 const OPERATIONS = {
   'saving the first video': {
     savedText: null,
     runOperation: (app) => app.statuses.save(getScannedItems(app)),
   },
-  'replacing a short copy': {
+  'replacing a truncated copy': {
     savedText: 'comp',
     runOperation: (app) => app.statuses.keepUp(),
   },
@@ -31,10 +31,15 @@ const OPERATIONS = {
   },
 };
 
-async function runInterrupted(operation, habits, faultKind, faultCallIndex: number) {
+async function runInterruptedOperation(
+  operation,
+  deviceBehaviour,
+  faultKind,
+  faultCallIndex: number,
+) {
   const { app, phone, startProcess, writeStatus, readGallery } = await installAndroidApp(
     { autosave: true },
-    habits,
+    deviceBehaviour,
   );
   if (operation.savedText) writeStatus('a.mp4', operation.savedText);
   await scanAndAutosave(app);
@@ -64,12 +69,12 @@ async function runInterrupted(operation, habits, faultKind, faultCallIndex: numb
 }
 
 describe.each(Object.entries(OPERATIONS))('%s', (_name, operation) => {
-  describe.each(HABITS)('with habits %j', (habits) => {
+  describe.each(DEVICE_BEHAVIOURS)('with device behaviour %j', (deviceBehaviour) => {
     test.each(FAULT_KINDS)('leaves one complete file after %s at any call', async (faultKind) => {
       let callIndex = 0;
       let result;
       do {
-        result = await runInterrupted(operation, habits, faultKind, callIndex);
+        result = await runInterruptedOperation(operation, deviceBehaviour, faultKind, callIndex);
         expect(result, `callIndex=${callIndex}`).toMatchObject({
           texts: ['complete'],
           sources: ['messaging'],

@@ -8,7 +8,7 @@ import { namesIn, shown } from './harness';
 
 const BACKGROUND_SETTINGS = { autosave: true, backgroundAutosave: true };
 
-test('saving, sharing, renaming and deleting leave the Statuses folder unchanged', async () => {
+test('saving, sharing, renaming and deleting leave the Statuses directory unchanged', async () => {
   const { app, phone, writeStatus } = await installAndroidApp({ autosave: true });
   writeStatus('a.jpg', 'photo');
   await scanAndAutosave(app);
@@ -39,7 +39,7 @@ test('a reconcile requested during a save does not adopt the new file', async ()
   expect(shown(app.library).map((media) => media.source)).toEqual(['messaging']);
 });
 
-test('a delete spares a file that was moved to another album in the Gallery', async () => {
+test('a delete skips a file that was moved to another album in the Gallery', async () => {
   const { app, phone, writeStatus } = await installAndroidApp({ autosave: true });
   writeStatus('a.jpg', 'photo');
   await scanAndAutosave(app);
@@ -58,7 +58,7 @@ test("a rename does not overwrite an earlier install's file of that name", async
   expect(readGallery()).toEqual(['earlier install', 'photo']);
 });
 
-test("a grown status is saved when its short copy's row has outlived the file", async () => {
+test("a grown status is saved when its truncated copy's MediaStore row is stale", async () => {
   const { app, phone, writeStatus } = await installAndroidApp({ autosave: true });
   writeStatus('a.jpg', 'comp');
   await scanAndAutosave(app);
@@ -69,8 +69,8 @@ test("a grown status is saved when its short copy's row has outlived the file", 
 
 describe('when the user denies the system delete dialog', () => {
   async function saveOneStatus() {
-    const habits = { ownFilesWritable: false, userConfirmsDelete: false };
-    const installation = await installAndroidApp({ autosave: true }, habits);
+    const deviceBehaviour = { ownFilesWritable: false, userConfirmsDelete: false };
+    const installation = await installAndroidApp({ autosave: true }, deviceBehaviour);
     installation.writeStatus('a.jpg', 'comp');
     await scanAndAutosave(installation.app);
     return installation;
@@ -87,7 +87,7 @@ describe('when the user denies the system delete dialog', () => {
 
   describe.each([
     ['a rename', attemptRename],
-    ['the repair of a short copy', attemptRepair],
+    ['the repair of a truncated copy', attemptRepair],
   ])('during %s', (_operation, attemptOperation) => {
     test('returning to the app does not open the dialog again', async () => {
       const installation = await saveOneStatus();
@@ -111,7 +111,7 @@ describe('when the user denies the system delete dialog', () => {
 });
 
 describe('a headless background run', () => {
-  async function installAndClose(settings = {}) {
+  async function installAndCloseApp(settings = {}) {
     const installation = await installAndroidApp({ ...BACKGROUND_SETTINGS, ...settings });
     installation.phone.controls.setForeground(false);
     installation.phone.controls.closeWindow();
@@ -130,7 +130,7 @@ describe('a headless background run', () => {
   }
 
   test('saves, repairs and purges while no timer fires', async () => {
-    const { app, clock, startProcess, writeStatus, readGallery } = await installAndClose({
+    const { app, clock, startProcess, writeStatus, readGallery } = await installAndCloseApp({
       historyRetentionDays: 7,
     });
     writeStatus('a.mp4', 'comp');
@@ -149,7 +149,7 @@ describe('a headless background run', () => {
   });
 
   test('on a full disk leaves the status for the next run', async () => {
-    const { phone, startProcess, writeStatus, readGallery } = await installAndClose();
+    const { phone, startProcess, writeStatus, readGallery } = await installAndCloseApp();
     writeStatus('a.jpg', 'photo');
     phone.controls.setFreeBytes(0);
     await Promise.allSettled([(await startProcess()).background.run()]);
@@ -161,7 +161,7 @@ describe('a headless background run', () => {
   });
 
   test('saves each status once when the user opens the app and taps Save', async () => {
-    const { phone, startProcess, writeStatus, readGallery } = await installAndClose();
+    const { phone, startProcess, writeStatus, readGallery } = await installAndCloseApp();
     const names = ['a.jpg', 'b.mp4', 'c.jpg', 'd.mp4'];
     for (const name of names) writeStatus(name, name);
     const app = await startProcess();

@@ -23,7 +23,7 @@ const eventArbitrary = fc.record({
     ...(['restart', 'changeClock', 'toggleFullDisk'] as const),
   ),
   status: fc.constantFrom(...STATUSES),
-  folder: fc.constantFrom(STANDARD_FOLDER, BUSINESS_FOLDER),
+  directory: fc.constantFrom(STANDARD_FOLDER, BUSINESS_FOLDER),
   ageMs: fc.constantFrom(MINUTE_MS, MINUTE_MS, 0),
   clockChangeMs: fc.constantFrom(10 * MINUTE_MS, -DAY_MS, 100 * DAY_MS),
   faultKind: fc.constantFrom(...FAULTS),
@@ -43,7 +43,7 @@ async function createSimulation(rowOnMove) {
   let faultSlot: { interceptor?: Interceptor };
 
   /** Each process has its own slot, so that a killed process stays blocked. */
-  async function restart() {
+  async function restartApp() {
     const slot: typeof faultSlot = {};
     faultSlot = slot;
     app = await startProcess(
@@ -56,7 +56,7 @@ async function createSimulation(rowOnMove) {
   const readCopies = ({ letter }) => readGallery().filter((text) => text.startsWith(letter));
 
   const handlers = {
-    restart,
+    restart: restartApp,
     autosave: () => scanAndAutosave(app),
     backgroundRun: () => Promise.allSettled([app.background.run()]),
     changeClock: ({ clockChangeMs }) => clock.jump(clockChangeMs),
@@ -64,11 +64,11 @@ async function createSimulation(rowOnMove) {
       isDiskFull = !isDiskFull;
       phone.controls.setFreeBytes(isDiskFull ? 0 : null);
     },
-    download({ status, folder, ageMs }) {
-      const statusPath = `${folder}/${status.name}`;
+    download({ status, directory, ageMs }) {
+      const statusPath = `${directory}/${status.name}`;
       const length = Math.min((lengthsByPath.get(statusPath) ?? 0) + 1, COMPLETE_LENGTH);
       lengthsByPath.set(statusPath, length);
-      writeStatus(status.name, status.letter.repeat(length), { folder, ageMs });
+      writeStatus(status.name, status.letter.repeat(length), { directory, ageMs });
     },
     async save({ status }) {
       await app.statuses.scan();
@@ -102,7 +102,7 @@ async function createSimulation(rowOnMove) {
     faultSlot.interceptor = fault.interceptor;
     fault.arm();
     const outcome = await Promise.race([handlers[event.type](event), fault.death]);
-    if (outcome === 'killed') return restart();
+    if (outcome === 'killed') return restartApp();
     faultSlot.interceptor = undefined;
     if (fault.struck()) await app.library.reconcile();
   }
@@ -131,7 +131,7 @@ async function createSimulation(rowOnMove) {
   async function completeDownloadsAndCheck() {
     phone.controls.setFreeBytes(null);
     for (const { name, letter } of STATUSES) writeStatus(name, letter.repeat(COMPLETE_LENGTH));
-    await restart();
+    await restartApp();
     await scanAndAutosave(app);
     const expectedTexts = STATUSES.filter(({ letter }) => !deletedLetters.has(letter)).map(
       ({ letter }) => letter.repeat(COMPLETE_LENGTH),
@@ -139,7 +139,7 @@ async function createSimulation(rowOnMove) {
     expect(readGallery()).toEqual(expectedTexts);
   }
 
-  await restart();
+  await restartApp();
   return { runAndCheckEvent, completeDownloadsAndCheck };
 }
 

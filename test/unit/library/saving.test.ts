@@ -177,11 +177,11 @@ describe('downloads', () => {
   test.each([
     [50 * 1024 ** 2 - 1, 'failed'],
     [50 * 1024 ** 2, 'saved'],
-  ])('that would leave %d bytes free end as %s', async (spareBytes, expectedResult) => {
+  ])('that would leave %d bytes free end as %s', async (remainingBytes, expectedResult) => {
     const { start, download, phone } = createHarness();
     const library = await start();
     const finishedDownload = await download('a.mp4', 'video');
-    phone.controls.setFreeBytes('video'.length + spareBytes);
+    phone.controls.setFreeBytes('video'.length + remainingBytes);
     expect((await library.saveDownload(finishedDownload)).result).toBe(expectedResult);
   });
 

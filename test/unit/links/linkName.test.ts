@@ -73,11 +73,13 @@ test.each([
   ['কি', 32],
   ['😀', 49],
   ['a', 120],
-])('150 of %s are shortened to %i whole characters', (character, kept) => {
-  expect(getFileName(`/${character.repeat(150)}.jpg`)).toBe(`${character.repeat(kept)}.jpg`);
+])('150 of %s are shortened to %i whole characters', (character, expectedCount) => {
+  expect(getFileName(`/${character.repeat(150)}.jpg`)).toBe(
+    `${character.repeat(expectedCount)}.jpg`,
+  );
 });
 
-test('whatever a server suggests, the name would pass Rename unchanged', () => {
+test('any Content-Disposition gives a name that checkRename accepts unchanged', () => {
   const suggestions = fc.oneof(fc.string(), fc.string({ unit: 'binary', size: 'medium' }));
   fc.assert(
     fc.property(suggestions, (suggested) => {

@@ -68,11 +68,11 @@ describe('a media file', () => {
   });
 
   test('is found by a HEAD that takes 14 seconds', async () => {
-    async function respondSlowly(_request, response) {
+    async function sendDelayedResponse(_request, response) {
       await clock.advance(14_000);
       response.writeHead(200, { 'content-type': 'image/jpeg' }).end();
     }
-    const result = await check({ silent: true, ...onHead({ handler: respondSlowly }) });
+    const result = await check({ silent: true, ...onHead({ handler: sendDelayedResponse }) });
     expect(result.kind).toBe('direct');
   });
 

@@ -51,9 +51,9 @@ describe('gridRows', () => {
 });
 
 describe('computeGridShape', () => {
-  it.each(COLUMN_COUNTS)('keeps %i columns on a phone', (chosen) => {
+  it.each(COLUMN_COUNTS)('keeps %i columns on a phone', (columnSetting) => {
     for (const width of [294, 334, 404])
-      expect(computeGridShape(width, 600, chosen).columns).toBe(chosen);
+      expect(computeGridShape(width, 600, columnSetting).columns).toBe(columnSetting);
   });
 
   it('gains columns on a tablet', () => {
@@ -66,8 +66,8 @@ describe('computeGridShape', () => {
       fc.double({ min: 0.3, max: 2.4, noNaN: true }),
     ];
     fc.assert(
-      fc.property(...shapes, fc.constantFrom(...COLUMN_COUNTS), (width, ratio, chosen) => {
-        const { columns, overscan } = computeGridShape(width, width * ratio, chosen);
+      fc.property(...shapes, fc.constantFrom(...COLUMN_COUNTS), (width, ratio, columnSetting) => {
+        const { columns, overscan } = computeGridShape(width, width * ratio, columnSetting);
         const drawnRowCount = Math.ceil((width * ratio + 2 * overscan) / (width / columns)) + 1;
         expect((drawnRowCount + POOLED_ROW_COUNT) * columns).toBeLessThanOrEqual(MAX_MOUNTED_TILES);
       }),

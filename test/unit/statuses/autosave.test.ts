@@ -28,7 +28,7 @@ function holdNextCopy({ phone }: Rig) {
   return { reached, release: () => release() };
 }
 
-it('saves every granted folder as soon as it is switched on, with one summary', async () => {
+it('saves every granted directory as soon as it is enabled, with one summary', async () => {
   const rig = await createRig();
   rig.phone.addStatus({ name: 'a.jpg' });
   rig.phone.addStatus({ name: 'b.mp4', folder: BUSINESS_FOLDER });
@@ -77,7 +77,7 @@ it('stops with a lasting problem when space runs out, until there is room', asyn
   expect(rig.state()).toMatchObject({ autosaved: 1, autosaveProblem: null });
 });
 
-it('drops its problem when it is switched off', async () => {
+it('clears autosaveProblem when it is disabled', async () => {
   const rig = await autosaving();
   rig.phone.addStatus();
   rig.phone.controls.setFreeBytes(1000);
@@ -103,14 +103,14 @@ describe('a batch in progress', () => {
     return { rig, queuedStatus, finishBatch };
   }
 
-  it('stops when autosave is switched off', async () => {
+  it('stops when autosave is disabled', async () => {
     const { rig, finishBatch } = await startSuspendedBatch();
     await rig.settings.update({ autosave: false });
     await finishBatch();
     expect(rig.phone.galleryNames()).toEqual(['first.jpg']);
   });
 
-  it('stops reading a folder that is forgotten', async () => {
+  it('stops reading a directory whose account is removed', async () => {
     const { rig, finishBatch } = await startSuspendedBatch();
     await rig.statuses.forget(rig.chosen().folders[0]);
     await finishBatch();
@@ -137,14 +137,14 @@ describe('a file that may still be written', () => {
     expect(rig.clock.pending()).toEqual([4000]);
 
     await rig.clock.advance(3000);
-    const whole = rig.grow(video);
+    const completeBytes = rig.grow(video);
     await rig.clock.advance(1000);
     await expect.poll(rig.clock.pending, POLL_OPTIONS).toEqual([4000]);
     expect(rig.phone.gallery()).toEqual([]);
 
     await rig.clock.advance(4000);
     await expect.poll(() => rig.state().autosaved, POLL_OPTIONS).toBe(1);
-    expect(rig.galleryBytes()).toEqual([whole]);
+    expect(rig.galleryBytes()).toEqual([completeBytes]);
     await rig.settle();
     expect(rig.clock.pending()).toEqual([]);
   });
@@ -164,7 +164,7 @@ describe('a file that may still be written', () => {
     await expect.poll(rig.phone.galleryNames, POLL_OPTIONS).toEqual(['a.jpg']);
   });
 
-  it('is tried again by itself after growing during the copy', async () => {
+  it('is retried automatically after growing during the copy', async () => {
     const rig = await autosaving();
     const video = rig.phone.addStatus({ kind: 'video' });
     rig.growDuringNextCopy(video);

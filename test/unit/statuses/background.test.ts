@@ -57,7 +57,7 @@ it('makes one copy of each beside a save on screen', async () => {
   expect(rig.phone.galleryNames()).toEqual(['a.jpg', 'b.mp4', 'c.jpg']);
 });
 
-it('replaces a short copy whose source resumed long after the last scan', async () => {
+it('replaces a truncated copy whose source resumed long after the last scan', async () => {
   const rig = await createRig({ autosave: true, backgroundAutosave: true });
   const video = rig.phone.addStatus({ kind: 'video' });
   await rig.grant();

@@ -96,7 +96,7 @@ it('replaces a short copy whose source grew while the app was closed', async () 
   expect(rig.galleryBytes()).toEqual([whole]);
 });
 
-it('cancels a queued repair when its folder is forgotten', async () => {
+it('cancels a queued repair when its account is removed', async () => {
   const rig = await createRig();
   const video = rig.phone.addStatus({ kind: 'video' });
   await rig.grant();

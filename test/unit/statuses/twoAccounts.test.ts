@@ -10,8 +10,8 @@ async function grantTwoAccounts(): Promise<Rig> {
   return rig;
 }
 
-async function addAndAutosave(rig: Rig, folder: string, bytes: string) {
-  rig.phone.addStatus({ name: 'a.mp4', folder, bytes });
+async function addAndAutosaveStatus(rig: Rig, directory: string, bytes: string) {
+  rig.phone.addStatus({ name: 'a.mp4', folder: directory, bytes });
   rig.clock.jump(MINUTE_MS);
   await rig.settle();
 }
@@ -24,26 +24,29 @@ it.each([
   ['the complete file, then a truncated one', 'complete', 'comp', ['complete']],
   ['a file, then a longer unrelated one', 'other', 'complete', ['complete', 'other']],
   ['a file, then a shorter unrelated one', 'complete', 'other', ['complete', 'other']],
-])('keeps each status once when two accounts hold %s', async (_case, first, second, expected) => {
-  const rig = await grantTwoAccounts();
-  await addAndAutosave(rig, STANDARD_FOLDER, first);
-  await addAndAutosave(rig, BUSINESS_FOLDER, second);
-  await rig.restart();
-  await rig.settle();
-  expect(readGallery(rig)).toEqual(expected);
-});
+])(
+  'keeps each status once when two accounts hold %s',
+  async (_case, standardText, businessText, expected) => {
+    const rig = await grantTwoAccounts();
+    await addAndAutosaveStatus(rig, STANDARD_FOLDER, standardText);
+    await addAndAutosaveStatus(rig, BUSINESS_FOLDER, businessText);
+    await rig.restart();
+    await rig.settle();
+    expect(readGallery(rig)).toEqual(expected);
+  },
+);
 
 it('ignores a truncated file that grows after the complete one replaced its copy', async () => {
   const rig = await grantTwoAccounts();
-  await addAndAutosave(rig, BUSINESS_FOLDER, 'co');
-  await addAndAutosave(rig, STANDARD_FOLDER, 'complete');
-  await addAndAutosave(rig, BUSINESS_FOLDER, 'comp');
+  await addAndAutosaveStatus(rig, BUSINESS_FOLDER, 'co');
+  await addAndAutosaveStatus(rig, STANDARD_FOLDER, 'complete');
+  await addAndAutosaveStatus(rig, BUSINESS_FOLDER, 'comp');
   expect(readGallery(rig)).toEqual(['complete']);
 });
 
 it('reports a manual save of the truncated file as a duplicate', async () => {
   const rig = await grantTwoAccounts();
-  await addAndAutosave(rig, STANDARD_FOLDER, 'complete');
+  await addAndAutosaveStatus(rig, STANDARD_FOLDER, 'complete');
   rig.phone.addStatus({ name: 'a.mp4', folder: BUSINESS_FOLDER, bytes: 'comp' });
   await rig.statuses.scan();
   expect(await rig.statuses.save(rig.shown())).toEqual({ saved: 0, duplicates: 1, failures: [] });
@@ -51,8 +54,8 @@ it('reports a manual save of the truncated file as a duplicate', async () => {
 
 it('does not compare the truncated file again on a rescan', async () => {
   const rig = await grantTwoAccounts();
-  await addAndAutosave(rig, STANDARD_FOLDER, 'complete');
-  await addAndAutosave(rig, BUSINESS_FOLDER, 'comp');
+  await addAndAutosaveStatus(rig, STANDARD_FOLDER, 'complete');
+  await addAndAutosaveStatus(rig, BUSINESS_FOLDER, 'comp');
   const copyIn = vi.spyOn(rig.phone.ports.files, 'copyIn');
   await rig.settle();
   expect(copyIn).not.toHaveBeenCalled();

@@ -16,8 +16,10 @@ interface Fixtures {
 type Role = Parameters<Page['getByRole']>[0];
 type Inspector = (stateName: string) => Promise<void>;
 
-/** Drives the app through several UI states, and calls `inspect` in each. */
-export type Tour = (context: Awaited<ReturnType<typeof createTourContext>>) => Promise<void>;
+/** Drives the app through several UI states, and calls `inspectState` in each. */
+export type Scenario = (
+  context: Awaited<ReturnType<typeof createScenarioContext>>,
+) => Promise<void>;
 
 function loadTranslator(language: Language) {
   const cataloguePath = path.join(__dirname, `../../../src/locales/${language}.json`);
@@ -29,7 +31,7 @@ function loadTranslator(language: Language) {
   });
 }
 
-export async function createTourContext(
+export async function createScenarioContext(
   fixtures: Fixtures,
   language: Language,
   inspector: Inspector,
@@ -48,7 +50,6 @@ export async function createTourContext(
   return {
     ...fixtures,
     language,
-    t,
     getControl,
     getButton,
     getText: (key: string) => page.getByText(t(key)).filter({ visible: true }).first(),
@@ -56,7 +57,7 @@ export async function createTourContext(
     openTab: (key: string) => page.getByRole('tab', { name: t(key) }).click(),
     startApp: (settings: Partial<Settings> = {}) => app.start({ ...settings, language }),
     /** Runs the inspector once `readyLocator` is on screen and has stopped moving. */
-    async inspect(stateName: string, readyLocator: Locator) {
+    async inspectState(stateName: string, readyLocator: Locator) {
       await readyLocator.waitFor();
       await readyLocator.scrollIntoViewIfNeeded();
       await inspector(stateName);
