@@ -58,11 +58,12 @@ export function collectMatches(
   searchKey: string,
   matches: SavedMedia[],
 ): void {
-  let index = 0;
-  let offset = text.indexOf(searchKey);
-  while (offset >= 0) {
-    while (endOffsets[index]! <= offset) index += 1;
-    matches.push(records[index]!);
-    offset = text.indexOf(searchKey, endOffsets[index]);
+  let matchOffset = text.indexOf(searchKey);
+  for (let index = 0; matchOffset >= 0; index += 1) {
+    const endOffset = endOffsets[index]!;
+    if (matchOffset < endOffset) {
+      matches.push(records[index]!);
+      matchOffset = text.indexOf(searchKey, endOffset);
+    }
   }
 }

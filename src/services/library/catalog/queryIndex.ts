@@ -57,13 +57,12 @@ export function createQueryIndex() {
   function selectRecords(query: LibraryQuery): SavedMedia[] {
     const searchKey = foldName(query.search).trim();
     const subset = query.favouritesOnly ? 'favourites' : 'all';
-    const matches: SavedMedia[] = [];
-    for (const block of lists[query.sort].blocks) {
-      const section = getBlockIndex(block)[subset][query.tab];
-      if (!section) continue;
-      if (searchKey === '') matches.push(...section.records);
-      else collectMatches(section, searchKey, matches);
-    }
+    const sections = lists[query.sort].blocks.flatMap(
+      (block) => getBlockIndex(block)[subset][query.tab] ?? [],
+    );
+    let matches: SavedMedia[] = [];
+    if (searchKey === '') matches = matches.concat(...sections.map(({ records }) => records));
+    else for (const section of sections) collectMatches(section, searchKey, matches);
     return query.descending ? matches.reverse() : matches;
   }
 
