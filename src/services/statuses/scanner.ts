@@ -50,6 +50,7 @@ export function createScanner({ ports, settings }: StatusDependencies, store: St
   }
 
   async function scanFolder(folderUri: string): Promise<FolderListing> {
+    const yieldIfDue = createTimeSlicer(ports.shell);
     let uris: string[];
     try {
       uris = await ports.statusFolders.list(folderUri);
@@ -59,7 +60,6 @@ export function createScanner({ ports, settings }: StatusDependencies, store: St
         : { access: 'failed', items: getListing(folderUri)?.items ?? [] };
     }
 
-    const yieldIfDue = createTimeSlicer(ports.shell);
     const cached = scansByFolderUri.get(folderUri)?.entriesByUri;
     const entries = uris.flatMap(
       (uri) => cached?.get(uri) ?? createScanEntry(uri, folderUri) ?? [],
