@@ -11,9 +11,9 @@ import { RefreshControl, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { TileProps } from '@/components/MediaTile';
+import { useApp, useFocusedStore } from '@/hooks/app';
 import { useColumnGesture, useGridScroll, useMeasuredSize, type Selection } from '@/hooks/media';
 import { useDockClearance } from '@/hooks/overlay';
-import { useSetting } from '@/hooks/settings';
 import { useLook } from '@/hooks/theme';
 import { gridRows, computeGridShape, POOLED_ROW_COUNT, type GridRow } from '@/models/grid';
 import type { Settings } from '@/models/settings';
@@ -60,7 +60,7 @@ export function MediaGrid<T>(props: MediaGridProps<T>) {
   // An edge-to-edge window is not resized for the keyboard.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const paddingBottom = Math.max(clearance + extraBottomPadding, keyboardHeight);
-  const chosenColumns = useSetting('columns');
+  const chosenColumns = useFocusedStore(useApp().settings.store, (settings) => settings.columns);
   const [size, onLayout] = useMeasuredSize();
   const { gesture, pinching } = useColumnGesture(layout === 'grid');
 

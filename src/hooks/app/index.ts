@@ -1,4 +1,5 @@
 export * from './useApp';
 export * from './useBack';
+export * from './useFocusedStore';
 export * from './useNow';
 export * from './useStartup';

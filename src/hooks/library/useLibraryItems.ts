@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useApp } from '@/hooks/app';
+import { useApp, useFocusedStore } from '@/hooks/app';
 import type { LibraryQuery } from '@/models/library';
 import type { SavedMedia } from '@/models/savedMedia';
 
@@ -15,13 +14,8 @@ export function useLibraryLoaded(): boolean {
   return useStore(library.store, (state) => state.loaded);
 }
 
-/** Keeps the last value while the screen is unfocused, so a save elsewhere costs it nothing. */
 export function useLibrarySelector<Value>(select: () => Value): Value {
-  const isFocused = useIsFocused();
-  const currentValue = useStore(useApp().library.store, () => (isFocused ? select() : null));
-  const [lastValue, setLastValue] = useState(select);
-  if (currentValue !== null && currentValue !== lastValue) setLastValue(currentValue);
-  return currentValue ?? lastValue;
+  return useFocusedStore(useApp().library.store, select);
 }
 
 /** Start-up reads the newest records first, and they are a correct prefix of only this query. */
