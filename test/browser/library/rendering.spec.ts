@@ -192,3 +192,23 @@ test('a hidden Library does not render new files until it is focused', async ({
   await app.tab('Library').click();
   await library.expectNames(['new.jpg', 'old.jpg']);
 });
+
+test('a hidden grid follows a pinch only once it is focused', async ({
+  app,
+  page,
+  phone,
+  library,
+}) => {
+  const statusTile = page.locator('[data-testid=media-tile][aria-label^="status.jpg"]');
+  const getStatusTileWidth = () => statusTile.evaluate((tile) => tile.clientWidth);
+  phone.addStatus({ name: 'status.jpg' });
+  await library.openWithFiles(['a.jpg']);
+  const initialWidth = await getStatusTileWidth();
+
+  await performPinch(library.grid, 300, 40);
+  await library.expectStoredSettings({ columns: 5 });
+  expect(await getStatusTileWidth()).toBe(initialWidth);
+
+  await app.tab('Statuses').click();
+  await expect.poll(getStatusTileWidth).toBeLessThan(initialWidth);
+});
