@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Label } from '@/components/Label';
+import { MediaName } from '@/components/MediaName';
 import { useJobPhase, useJobStatus, useRetryStatus } from '@/hooks/downloads';
 import { isActive, type DownloadJob, type JobPhase } from '@/models/downloadJob';
 import { JobPercent } from './JobProgress';
@@ -33,9 +34,9 @@ export function JobHeading({ job }: { job: DownloadJob }) {
   return (
     <View style={styles.heading}>
       <View style={styles.nameRow}>
-        <Label variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-          {job.fileName}
-        </Label>
+        <View style={styles.name}>
+          <MediaName variant="bodyStrong">{job.fileName}</MediaName>
+        </View>
         {isActive(job) && <JobPercent job={job} />}
       </View>
       {phase === 'retrying' ? <RetryStatus job={job} /> : <Status job={job} phase={phase} />}

@@ -6,7 +6,7 @@ export const useStyleSheet = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   heading: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  name: { flex: 1 },
+  name: { flex: 1, alignItems: 'flex-start' },
   thumbnail: {
     width: 40,
     height: 40,

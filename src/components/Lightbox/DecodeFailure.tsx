@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Illustration } from '@/components/Illustration';
 import { Label } from '@/components/Label';
-import { useAnnouncement, useIsLargeText } from '@/hooks/accessibility';
-import { useIsShortWindow, type Size } from '@/hooks/media';
+import { useAnnouncement, useIsLargeText, useIsShortWindow } from '@/hooks/accessibility';
+import type { Size } from '@/hooks/media';
 import type { MediaKind } from '@/models/media';
 import { styles } from './styles';
 

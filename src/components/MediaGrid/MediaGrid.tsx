@@ -9,11 +9,10 @@ import {
 } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { TileProps } from '@/components/MediaTile';
 import { useApp, useFocusedStore } from '@/hooks/app';
 import { useColumnGesture, useGridScroll, useMeasuredSize, type Selection } from '@/hooks/media';
-import { useDockClearance } from '@/hooks/overlay';
+import { useDockClearance, useKeyboardHeight } from '@/hooks/overlay';
 import { useLook } from '@/hooks/theme';
 import { gridRows, computeGridShape, POOLED_ROW_COUNT, type GridRow } from '@/models/grid';
 import type { Settings } from '@/models/settings';
@@ -57,8 +56,7 @@ export function MediaGrid<T>(props: MediaGridProps<T>) {
   } = props;
   const { colors } = useLook();
   const clearance = useDockClearance();
-  // An edge-to-edge window is not resized for the keyboard.
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const paddingBottom = Math.max(clearance + extraBottomPadding, keyboardHeight);
   const chosenColumns = useFocusedStore(useApp().settings.store, (settings) => settings.columns);
   const [size, onLayout] = useMeasuredSize();

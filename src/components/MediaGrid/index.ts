@@ -1,2 +1,2 @@
 export * from './MediaGrid';
-export { SIDE_PADDING } from './styles';
+export { CELL_PADDING, SIDE_PADDING } from './styles';

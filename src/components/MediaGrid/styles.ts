@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 
-const CELL_PADDING = 3;
+export const CELL_PADDING = 3;
 export const SIDE_PADDING = SPACE.md - CELL_PADDING;
 
 export const styles = StyleSheet.create({

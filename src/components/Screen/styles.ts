@@ -1,10 +1,10 @@
-import { COLUMN_WIDTH, SPACE } from '@/constants/theme';
+import { COLUMN_WIDTH, SPACE, TOP_BAR_HEIGHT } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme';
 
 export const useStyleSheet = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   bar: {
-    minHeight: 64,
+    minHeight: TOP_BAR_HEIGHT,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

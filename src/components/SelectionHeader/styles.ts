@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { SPACE } from '@/constants/theme';
+import { SPACE, TOP_BAR_HEIGHT } from '@/constants/theme';
 
 export const styles = StyleSheet.create({
   header: {
-    // The height of the TopBar that this replaces, so that the grid below does not move.
-    minHeight: 64,
+    minHeight: TOP_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACE.xs,

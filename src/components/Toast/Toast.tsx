@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/Icon';
@@ -9,7 +8,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { LOOKS, SPACE } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/accessibility';
 import { useApp } from '@/hooks/app';
-import { useDockClearance, useToast } from '@/hooks/overlay';
+import { useDockClearance, useKeyboardHeight, useToast } from '@/hooks/overlay';
 import { useLook } from '@/hooks/theme';
 import type { ToastMessage } from '@/models/overlay';
 import { LookContext } from '@/providers/LookContext';
@@ -52,7 +51,7 @@ export function Toast() {
   const inverseLook = useLook().scheme === 'dark' ? LOOKS.light : LOOKS.dark;
   const dockClearance = useDockClearance();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const bottom = Math.max(
     dockClearance,
     insets.bottom + MIN_BOTTOM_OFFSET,

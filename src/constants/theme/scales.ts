@@ -4,6 +4,9 @@ export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
 
 export const TOUCH_TARGET = 48;
 
+/** Shared by `TopBar` and `SelectionHeader`, so that the grid does not move when they swap. */
+export const TOP_BAR_HEIGHT = 64;
+
 /** Forms and text stop growing here on a tablet. */
 export const COLUMN_WIDTH = 640;
 

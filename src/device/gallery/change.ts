@@ -1,5 +1,6 @@
 import type { File } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
+import { STAGING_PATH } from '@/constants/paths';
 import { mediaTypeOfName, splitName } from '@/models/mediaType';
 import { PortError, type GalleryFile, type PrivatePath } from '@/ports';
 import { newId } from '@/utils/id';
@@ -8,8 +9,8 @@ import { files } from '../files';
 import { addFile } from './add';
 import type { Albums } from './albums';
 
-// Inside the directory that the library empties at each start, in case the process is killed.
-const STAGING: PrivatePath = ['cache', 'staging', 'renaming'];
+// Inside `STAGING_PATH`, so that a copy left by a killed process is removed.
+const RENAME_STAGING_PATH: PrivatePath = [...STAGING_PATH, 'renaming'];
 
 export async function removeFile(albums: Albums, uri: string): Promise<void> {
   const file = await albums.fileOf(uri);
@@ -61,9 +62,9 @@ async function addCopy(albums: Albums, uri: string, name: string): Promise<Galle
   const type = mediaTypeOfName(name);
   if (!type) throw new PortError('unknown');
   try {
-    await files.copyIn(uri, [...STAGING, name]);
-    return await addFile(albums, [...STAGING, name], type.kind);
+    await files.copyIn(uri, [...RENAME_STAGING_PATH, name]);
+    return await addFile(albums, [...RENAME_STAGING_PATH, name], type.kind);
   } finally {
-    await files.remove(STAGING);
+    await files.remove(RENAME_STAGING_PATH);
   }
 }

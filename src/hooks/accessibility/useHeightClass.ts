@@ -10,3 +10,8 @@ export function useHeightClass(): 'compact' | 'medium' | 'expanded' {
   if (scaledHeight >= EXPANDED_MIN_HEIGHT) return 'expanded';
   return scaledHeight >= MEDIUM_MIN_HEIGHT ? 'medium' : 'compact';
 }
+
+/** True for a phone in landscape or in split screen, whatever the font scale. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < MEDIUM_MIN_HEIGHT;
+}

@@ -4,7 +4,6 @@ export * from './useDismissGesture';
 export * from './useFadingControls';
 export * from './useGridScroll';
 export * from './useImageProps';
-export * from './useIsShortWindow';
 export * from './useMeasuredSize';
 export * from './usePaging';
 export * from './usePixelSize';

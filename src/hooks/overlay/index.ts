@@ -1,3 +1,4 @@
 export * from './useDialogs';
 export * from './useDock';
+export * from './useKeyboardHeight';
 export * from './useToast';

@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { CELL_PADDING } from '@/components/MediaGrid';
 import { SPACE } from '@/constants/theme';
 
 export const styles = StyleSheet.create({
   pinnedHeader: { paddingHorizontal: SPACE.md },
-  // The padding of a grid cell, which aligns the header with the tiles.
-  listHeader: { paddingHorizontal: 3 },
+  // Aligns the header with the tiles.
+  listHeader: { paddingHorizontal: CELL_PADDING },
   tabRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

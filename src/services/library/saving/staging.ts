@@ -1,25 +1,24 @@
+import { STAGING_PATH } from '@/constants/paths';
 import type { PrivatePath } from '@/ports';
 import { newId } from '@/utils/id';
 import type { LibraryPorts } from '../context';
 
-const STAGING: PrivatePath = ['cache', 'staging'];
-
-// What cannot be removed now goes at the next start.
-const discard = ({ files }: LibraryPorts, path: PrivatePath) =>
+// If this fails, `sweepStaging` removes `path` at the next start-up.
+const tryRemovePath = ({ files }: LibraryPorts, path: PrivatePath) =>
   files.remove(path).catch(() => undefined);
 
-export const sweepStaging = (ports: LibraryPorts) => discard(ports, STAGING);
+export const sweepStaging = (ports: LibraryPorts) => tryRemovePath(ports, STAGING_PATH);
 
-/** Lends a place in the cache for a file of this name. */
+/** Calls `callback` with a temporary path that ends in `name`, and then removes its directory. */
 export async function withStagingPath<T>(
   ports: LibraryPorts,
   name: string,
-  work: (path: PrivatePath) => Promise<T>,
+  callback: (path: PrivatePath) => Promise<T>,
 ): Promise<T> {
-  const folder: PrivatePath = [...STAGING, newId()];
+  const directory: PrivatePath = [...STAGING_PATH, newId()];
   try {
-    return await work([...folder, name]);
+    return await callback([...directory, name]);
   } finally {
-    await discard(ports, folder);
+    await tryRemovePath(ports, directory);
   }
 }
