@@ -4,7 +4,7 @@ import { PortError, type OutgoingFiles, type Ports } from '@/ports';
 import { statOf, type Disk } from './disk';
 import { createBackButton, createListeners, createMailbox } from './listeners';
 
-export interface Share {
+interface Share {
   /** A package, or null for the share sheet. */
   to: string | null;
   mime: string;

@@ -24,8 +24,6 @@ export interface DevServerOptions {
   ads?: AdNetwork;
 }
 
-export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
-
 const refuseIf =
   (refused: (request: IncomingMessage) => boolean): RequestHandler =>
   (request, response, next) =>

@@ -4,7 +4,7 @@ import { LINK_PROBLEMS, type RemoteFile } from './link';
 import { sourceSchema } from './media';
 
 /** Why a download failed. Each has its own message. */
-export const DOWNLOAD_FAILURES = [
+const DOWNLOAD_FAILURES = [
   ...LINK_PROBLEMS,
   'link-expired',
   'not-media',
@@ -72,7 +72,7 @@ export const hasEnded = (job: DownloadJob): job is EndedJob => !isActive(job);
 /** Unlike a failed job, one that is closed can never run again. */
 export const isClosed = ({ state }: DownloadJob) => state === 'done' || state === 'cancelled';
 
-export const isSaving = (job: DownloadJob) => job.state === 'running' && job.fetched;
+const isSaving = (job: DownloadJob) => job.state === 'running' && job.fetched;
 
 /** True if `file` has the size and validator of the version that `job` has been downloading. */
 export const isSameVersion = (job: DownloadJob, file: RemoteFile) =>

@@ -10,7 +10,7 @@ import {
 import type { DownloadOffer, RemoteFile } from './link';
 import type { SavedMedia } from './savedMedia';
 
-export const RETRY_DELAYS_MS = [2, 4, 8].map((seconds) => seconds * SECOND_MS);
+const RETRY_DELAYS_MS = [2, 4, 8].map((seconds) => seconds * SECOND_MS);
 export const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 /** Measured from the furthest failure so far, so a file can earn only so many retries. */
 const BYTES_THAT_EARN_RETRIES = MIB;

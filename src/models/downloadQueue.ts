@@ -2,7 +2,7 @@ import type { Connection } from '@/ports';
 import type { DownloadJob, QueueHold } from './downloadJob';
 import { MAX_RETRY_DELAY_MS } from './downloadMachine';
 
-export const MAX_RUNNING = 2;
+const MAX_RUNNING = 2;
 
 export function holdOf({ online, wifi }: Connection, wifiOnly: boolean): QueueHold | null {
   if (!online) return 'offline';

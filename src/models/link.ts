@@ -71,7 +71,7 @@ export interface DownloadOffer {
   file: RemoteFile;
 }
 
-export type ProviderRefusal = 'no-provider' | 'provider-silent' | 'provider-refused';
+type ProviderRefusal = 'no-provider' | 'provider-silent' | 'provider-refused';
 
 /** What Check found. */
 export type LinkCheck = { url: string; mime: string | null; size: number | null } & (

@@ -5,7 +5,7 @@ import { addressOf, type LinkAddress } from './linkAddress';
 import { findMediaExtensions } from './linkName';
 import { mediaTypeOfName } from './mediaType';
 
-export const MAX_LINK_LENGTH = 2048;
+const MAX_LINK_LENGTH = 2048;
 export const MAX_TEXT_LENGTH = 20_000;
 
 // Soft hyphens, zero-width spaces and direction marks, which copying picks up unseen.

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-export interface Choice<T> {
+interface Choice<T> {
   value: T;
   label: string;
   detail?: string;

@@ -2,8 +2,6 @@ import type { CrashCode, ScreenName } from '@/models/telemetry';
 import type { Ports } from '@/ports';
 import type { SettingsService } from './settings/types';
 
-export type CrashService = ReturnType<typeof createCrashService>;
-
 /** The only way to the crash reporter. An error itself never gets this far, only a code. */
 export function createCrashService(deps: {
   ports: Pick<Ports, 'crashReporter' | 'shell'>;

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/hooks/app';
 import type { Wording } from '@/stores/language';
 
-export function useWording(): Wording {
+function useWording(): Wording {
   const wording = useStore(useApp().language.store, (state) => state.wording);
   if (!wording) throw new Error('No language is loaded');
   return wording;

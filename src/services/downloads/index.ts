@@ -17,8 +17,6 @@ import { createSpace } from './space';
 import type { DownloadService, ReplaceOutcome } from './types';
 import { recordEnding, recover, tidy } from './upkeep';
 
-export type { DownloadService, ReplaceOutcome } from './types';
-
 export function createDownloadService(deps: DownloadDeps): DownloadService {
   const { ports, connection } = deps;
   const jobs = createJobs(ports, onNewState);

@@ -12,7 +12,7 @@ import { sweepStaging } from './saving/staging';
 import { createStatusSaver } from './saving/statuses';
 import type { LibraryService } from './types';
 
-export type { FinishedDownload, LibraryService, SaveOptions } from './types';
+export type { LibraryService, SaveOptions } from './types';
 
 export function createLibraryService({ ports }: { ports: LibraryPorts }): LibraryService {
   const catalog = createCatalog();

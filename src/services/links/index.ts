@@ -1,2 +1,2 @@
-export { createProbe, type ProbeLink, type ProbeOptions } from './probe';
+export { createProbe } from './probe';
 export { createLinkService, type LinkService } from './service';

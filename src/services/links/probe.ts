@@ -23,7 +23,7 @@ const SAME_FOR_GET: LinkProblem[] = [
   'certificate',
 ];
 
-export interface ProbeOptions {
+interface ProbeOptions {
   /** Once aborted, the probe ends as `connection-lost`. */
   signal?: AbortSignal;
   /** Skips HEAD, so that the redirects are those that a download will meet. */
