@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useApp } from '@/hooks/app';
 import { shownFolders } from '@/models/accounts';
+import { mergeStatuses } from '@/models/statusList';
 
 /** A refresh requested by the user. Unlike an automatic scan, it has a spinner and is announced. */
 export function useRefresh() {
@@ -16,9 +17,8 @@ export function useRefresh() {
     setRefreshing(false);
 
     const { listings } = statuses.store.getState();
-    const items = shownFolders(settings.store.getState()).flatMap(
-      ({ uri }) => listings[uri]?.items ?? [],
-    );
+    const folders = shownFolders(settings.store.getState());
+    const items = mergeStatuses(folders.map(({ uri }) => listings[uri]?.items ?? []));
     AccessibilityInfo.announceForAccessibility(t('accounts.statuses', { count: items.length }));
   }
 
