@@ -9,10 +9,11 @@ export function useStartup() {
 
   useEffect(() => {
     if (phase === 'starting') {
-      Promise.all([lifecycle.prepare(), loadAsync(FONT_FILES)]).then(
-        () => setPhase('ready'),
-        () => setPhase('failed'),
-      );
+      // Both must settle: `crashes.report` drops a failure until `crashReports` has been loaded.
+      void Promise.allSettled([lifecycle.prepare(), loadAsync(FONT_FILES)]).then((results) => {
+        const hasFailure = results.some((result) => result.status === 'rejected');
+        setPhase(hasFailure ? 'failed' : 'ready');
+      });
       return;
     }
     ports.shell.hideSplash();
