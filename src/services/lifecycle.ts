@@ -10,8 +10,8 @@ import type { SettingsService } from './settings';
 import type { SharingService } from './sharing';
 import type { StatusService } from './statuses';
 
-// The grid has JavaScript to itself for this long, since loading a big library would slow it.
-const FIRST_PAINT_MS = 250;
+// Delays the full library load, which would compete with the first grid render for the JS thread.
+const LIBRARY_LOAD_DELAY_MS = 250;
 
 interface Dependencies {
   ports: Pick<Ports, 'clock' | 'shell'>;
@@ -27,12 +27,12 @@ interface Dependencies {
   background: BackgroundService;
 }
 
-/** The order in which the app wakes: what the first screen needs, then everything else. */
+/** Orders startup: the data for the first screen, then all other work. */
 export function createLifecycle(app: Dependencies) {
   const { ports, settings, language, connection, library, statuses, retention, background } = app;
-  let awake: Promise<void> | undefined;
+  let startupPromise: Promise<void> | undefined;
 
-  function followSettings(): void {
+  function subscribeToSettings(): void {
     settings.store.subscribe((now, before) => {
       if (now.language !== before.language) void language.refresh();
       if (
@@ -44,12 +44,12 @@ export function createLifecycle(app: Dependencies) {
     });
   }
 
-  async function showFirstGrid(): Promise<void> {
+  async function loadFirstGrid(): Promise<void> {
     await Promise.all([library.loadRecent(), statuses.scan()]);
-    await new Promise<void>((resolve) => ports.clock.after(FIRST_PAINT_MS, resolve));
+    await new Promise<void>((resolve) => ports.clock.after(LIBRARY_LOAD_DELAY_MS, resolve));
   }
 
-  function catchUpOnReturn() {
+  function refreshOnForeground() {
     return Promise.all([
       language.refresh(),
       connection.refresh(),
@@ -59,18 +59,18 @@ export function createLifecycle(app: Dependencies) {
     ]);
   }
 
-  async function wake(): Promise<void> {
-    const firstGrid = showFirstGrid();
-    followSettings();
+  async function startServices(): Promise<void> {
+    const firstGrid = loadFirstGrid();
+    subscribeToSettings();
     app.links.start();
     ports.shell.subscribeToForeground((foreground) => {
-      if (foreground) void firstGrid.then(catchUpOnReturn);
+      if (foreground) void firstGrid.then(refreshOnForeground);
     });
 
     await Promise.all([firstGrid, connection.refresh(), app.downloads.start()]);
     await Promise.all([
       library.reconcile(),
-      statuses.keepUp(),
+      statuses.runAutosave(),
       retention.purge(),
       app.sharing.sweep(),
       background.schedule(),
@@ -78,9 +78,9 @@ export function createLifecycle(app: Dependencies) {
   }
 
   return {
-    /** Before anything is drawn. */
-    prepare: () => settings.load().then(language.refresh),
-    /** Once the first screen is up. Android can rebuild the screens while the services live on. */
-    wake: () => (awake ??= wake()),
+    /** Call before the first render. */
+    loadPreferences: () => settings.load().then(language.refresh),
+    /** Call after the first render. Idempotent, since Android can remount the root component. */
+    startServices: () => (startupPromise ??= startServices()),
   };
 }

@@ -29,7 +29,7 @@ export function LightboxContent<T>(props: LightboxContentProps<T>) {
   const playback = usePlayback(file);
   const isVideo = file.kind === 'video';
   const controls = useFadingControls(isVideo && !playback.playing);
-  const positionText = t('media.position', { place: index + 1, total: items.length });
+  const positionText = t('media.position', { position: index + 1, total: items.length });
 
   useEventListener(playback.player, 'playingChange', ({ isPlaying }) => {
     if (!isPlaying) controls.show();

@@ -10,14 +10,16 @@ export function useStartup() {
   useEffect(() => {
     if (phase === 'starting') {
       // Both must settle: `crashes.report` drops a failure until `crashReports` has been loaded.
-      void Promise.allSettled([lifecycle.prepare(), loadAsync(FONT_FILES)]).then((results) => {
-        const hasFailure = results.some((result) => result.status === 'rejected');
-        setPhase(hasFailure ? 'failed' : 'ready');
-      });
+      void Promise.allSettled([lifecycle.loadPreferences(), loadAsync(FONT_FILES)]).then(
+        (results) => {
+          const hasFailure = results.some((result) => result.status === 'rejected');
+          setPhase(hasFailure ? 'failed' : 'ready');
+        },
+      );
       return;
     }
     ports.shell.hideSplash();
-    if (phase === 'ready') void lifecycle.wake();
+    if (phase === 'ready') void lifecycle.startServices();
     else crashes.report('startup-failed');
   }, [phase, lifecycle, crashes, ports]);
 

@@ -2,7 +2,7 @@ import type { ShellPort } from '@/ports';
 import { createTimeSlicer } from '@/utils/slices';
 
 /** Calls `processChunk` on `chunkSize` items at a time, yielding to the UI between chunks. */
-export async function inChunks<T>(
+export async function forEachChunk<T>(
   shell: ShellPort,
   items: readonly T[],
   chunkSize: number,

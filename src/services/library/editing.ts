@@ -1,7 +1,7 @@
 import { checkRename } from '@/models/fileName';
 import type { RemovalSummary, RenameOutcome } from '@/models/library';
 import type { SavedMedia } from '@/models/savedMedia';
-import { inChunks } from './chunks';
+import { forEachChunk } from './chunks';
 import type { LibraryContext } from './context';
 import { CHANGES_PER_WRITE } from './gallery/reconciler';
 import { removeFile, renameFile } from './gallery/steps';
@@ -66,7 +66,7 @@ export async function removeMedia(
     await ledger.removeRecords(deletedRecords);
   }
 
-  await inChunks(ports.shell, uniqueIds, CHANGES_PER_WRITE, (chunk) =>
+  await forEachChunk(ports.shell, uniqueIds, CHANGES_PER_WRITE, (chunk) =>
     enqueue(() => removeChunk(chunk)),
   );
   return summary;
@@ -82,7 +82,7 @@ export function setFavourite(
       .flatMap((id) => catalog.get(id) ?? [])
       .filter((media) => Boolean(media.favourite) !== favourite)
       .map((media) => ({ ...media, favourite }));
-  return inChunks(ports.shell, ids, CHANGES_PER_WRITE, (chunk) =>
+  return forEachChunk(ports.shell, ids, CHANGES_PER_WRITE, (chunk) =>
     enqueue(() => ledger.commit({ media: { put: getChangedRecords(chunk) } })),
   );
 }

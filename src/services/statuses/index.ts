@@ -57,7 +57,7 @@ export function createStatusService(dependencies: StatusDependencies) {
     /** Puts the granted folders' statuses in the store, without touching the library. */
     scan: scanner.scan,
     /** Autosaves the last scan's statuses. With autosave off, it only repairs short copies. */
-    keepUp: runAutosave,
+    runAutosave,
     /** Scans, then autosaves. Resolves after the scan, while saving continues. */
     refresh,
 

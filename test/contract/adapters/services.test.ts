@@ -26,8 +26,8 @@ function loadApp() {
 
 async function openApp() {
   const app = loadApp();
-  await app.lifecycle.prepare();
-  await app.lifecycle.wake();
+  await app.lifecycle.loadPreferences();
+  await app.lifecycle.startServices();
   return app;
 }
 
@@ -39,7 +39,7 @@ async function grantDirectory(phone: AndroidPhone, { statuses }: ServiceContaine
   phone.controls.revoke();
   expect(await statuses.grant('standard')).toMatchObject({ result: 'granted' });
   await statuses.scan();
-  await statuses.keepUp();
+  await statuses.runAutosave();
   return Object.values(statuses.store.getState().listings).flatMap(({ items }) => items);
 }
 

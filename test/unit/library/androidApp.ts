@@ -14,7 +14,7 @@ export const getScannedItems = ({ statuses }: ServiceContainer) =>
 
 export async function scanAndAutosave({ statuses }: ServiceContainer) {
   await statuses.scan();
-  await statuses.keepUp();
+  await statuses.runAutosave();
 }
 
 /** All services on the Android adapters over the fakes, with both editions' directories granted. */

@@ -23,7 +23,7 @@ const OPERATIONS = {
   },
   'replacing a truncated copy': {
     savedText: 'comp',
-    runOperation: (app) => app.statuses.keepUp(),
+    runOperation: (app) => app.statuses.runAutosave(),
   },
   renaming: {
     savedText: 'complete',

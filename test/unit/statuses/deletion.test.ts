@@ -55,7 +55,7 @@ describe.each([
     const { rig } = await autosaveAndDeleteStatus();
     await rig.settle();
     await rig.restart();
-    await rig.statuses.keepUp();
+    await rig.statuses.runAutosave();
     await rig.settle();
     expect(rig.phone.gallery()).toEqual([]);
   });

@@ -34,7 +34,7 @@ export async function createRig(initial: Partial<Settings> = {}) {
     /** A refresh, and the saving that follows it. */
     async settle() {
       await rig.statuses.scan();
-      await rig.statuses.keepUp();
+      await rig.statuses.runAutosave();
     },
 
     async grant(folder: string | null = STANDARD_FOLDER, edition: Edition = 'standard') {

@@ -96,6 +96,17 @@ it('replaces a short copy whose source grew while the app was closed', async () 
   expect(rig.galleryBytes()).toEqual([whole]);
 });
 
+it('replaces a truncated copy that was adopted with the source `web`', async () => {
+  const rig = await createRig();
+  const status = rig.phone.addStatus({ name: 'not-hexadecimal.mp4' });
+  rig.phone.addToGallery({ name: status.name, bytes: status.bytes.subarray(0, 100) });
+  await rig.library.reconcile();
+
+  await rig.grant();
+
+  expect(rig.galleryBytes()).toEqual([status.bytes]);
+});
+
 it('cancels a queued repair when its account is removed', async () => {
   const rig = await createRig();
   const video = rig.phone.addStatus({ kind: 'video' });
@@ -113,6 +124,6 @@ it('cancels a queued repair when its account is removed', async () => {
     await rig.statuses.forget(rig.chosen().folders[0]);
     return listKeys();
   });
-  await rig.statuses.keepUp();
+  await rig.statuses.runAutosave();
   expect(rig.galleryBytes()).toEqual([video.bytes]);
 });

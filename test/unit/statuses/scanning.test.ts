@@ -171,7 +171,7 @@ it('returns to one listing per rescan after a status expires during autosave', a
   const expiringStatus = rig.phone.addStatus();
   await rig.statuses.scan();
   fs.rmSync(expiringStatus.path);
-  await rig.statuses.keepUp();
+  await rig.statuses.runAutosave();
   await rig.settle();
 
   const getCallCounts = countCalls(rig);

@@ -1,5 +1,5 @@
 import { foldName, freeName } from '@/models/fileName';
-import { isPresent, originNameOf, type SavedMedia } from '@/models/savedMedia';
+import { isPresent, mayBeStatus, originNameOf, type SavedMedia } from '@/models/savedMedia';
 import { createEntry, type Entry } from './entry';
 import { createGroups } from './groups';
 import { createQueryIndex } from './queryIndex';
@@ -62,10 +62,10 @@ export function createCatalog() {
       return media && isPresent(media) ? media : undefined;
     },
 
-    /** The saved copies of statuses that had this name, whatever they are called now. */
-    copiesOfStatus: (name: string) =>
+    /** Returns the records whose source status was named `name`, including renamed ones. */
+    getStatusCopies: (name: string) =>
       [...named(name), ...byOriginName.get(name)].filter(
-        (media) => media.source === 'messaging' && originNameOf(media) === name,
+        (media) => mayBeStatus(media) && originNameOf(media) === name,
       ),
 
     /** A file does not clash with itself, so `ownerId` can change the case of its name. */

@@ -2,7 +2,7 @@ import { foldName } from '@/models/fileName';
 import type { LibraryQuery, LibraryTotals, Tally } from '@/models/library';
 import type { SavedMedia } from '@/models/savedMedia';
 import type { ShellPort } from '@/ports';
-import { inChunks } from '../chunks';
+import { forEachChunk } from '../chunks';
 import { collectMatches, createBlockIndex, type Group } from './blockIndex';
 import { ORDERINGS, type Entry } from './entry';
 import { createSortedList, type Block } from './sortedList';
@@ -71,7 +71,7 @@ export function createQueryIndex() {
     const changedBlocks = Object.values(lists).flatMap(({ blocks }) =>
       blocks.filter((block) => !block.index),
     );
-    return inChunks(shell, changedBlocks, BLOCKS_PER_CHUNK, (blocks) =>
+    return forEachChunk(shell, changedBlocks, BLOCKS_PER_CHUNK, (blocks) =>
       blocks.forEach(getBlockIndex),
     );
   }

@@ -2,7 +2,7 @@ import { DAY_MS, SECOND_MS } from '@/constants/limits';
 import { isPresent, type SavedMedia } from '@/models/savedMedia';
 import type { GalleryFile } from '@/ports';
 import { createGroups } from '../catalog/groups';
-import { inChunks } from '../chunks';
+import { forEachChunk } from '../chunks';
 import type { Records } from '../context';
 import { linkToFile, measure, type MeasuredFile } from './linking';
 
@@ -59,7 +59,7 @@ async function matchUnchangedFiles(
   differences: Differences,
 ) {
   const matched: SavedMedia[] = [];
-  await inChunks(ports.shell, files, RECORDS_PER_SLICE, (chunk) => {
+  await forEachChunk(ports.shell, files, RECORDS_PER_SLICE, (chunk) => {
     for (const file of chunk) {
       const startIndex = matched.length;
       for (const media of catalog.named(file.name)) {
@@ -86,7 +86,7 @@ async function matchChangedFiles(
     ...unmatched.filter(isPresent),
     ...unmatched.filter((media) => !isPresent(media)),
   ];
-  await inChunks(ports.shell, presentFirst, RECORDS_PER_SLICE, (chunk) => {
+  await forEachChunk(ports.shell, presentFirst, RECORDS_PER_SLICE, (chunk) => {
     for (const media of chunk) {
       recordsByUriOrName.add(media.fileUri, media);
       recordsByUriOrName.add(media.displayName, media);
@@ -102,7 +102,7 @@ async function matchChangedFiles(
   const measuredFiles = await measure(ports, filesWithCandidates);
 
   for (const isMatch of MATCH_RULES) {
-    await inChunks(ports.shell, measuredFiles, RECORDS_PER_SLICE, (chunk) => {
+    await forEachChunk(ports.shell, measuredFiles, RECORDS_PER_SLICE, (chunk) => {
       for (const measured of chunk) {
         const { file, size } = measured;
         const record = getCandidates(file).find(

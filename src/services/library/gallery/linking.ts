@@ -2,7 +2,7 @@ import { mediaTypeOfName } from '@/models/mediaType';
 import { mayBeStatus, originHashOf, originNameOf, type SavedMedia } from '@/models/savedMedia';
 import type { GalleryFile } from '@/ports';
 import { newId } from '@/utils/id';
-import { inChunks } from '../chunks';
+import { forEachChunk } from '../chunks';
 import type { LibraryPorts } from '../context';
 
 export interface MeasuredFile {
@@ -19,7 +19,7 @@ export async function measure(
   files: readonly GalleryFile[],
 ): Promise<MeasuredFile[]> {
   const measured: MeasuredFile[] = [];
-  await inChunks(shell, files, MEASURED_AT_ONCE, async (chunk) => {
+  await forEachChunk(shell, files, MEASURED_AT_ONCE, async (chunk) => {
     const answers = chunk.map(async (file) => ({ file, size: await gallery.size(file.uri) }));
     for (const { file, size } of await Promise.all(answers)) {
       if (size !== null) measured.push({ file, size });

@@ -1,4 +1,4 @@
-import { inChunks } from '../chunks';
+import { forEachChunk } from '../chunks';
 import type { Records } from '../context';
 import { compareWithGallery } from './compare';
 import { adopt, measure } from './linking';
@@ -19,17 +19,17 @@ export function createReconciler(records: Records) {
   async function run(): Promise<void> {
     await ledger.syncWithStorage();
     const { changed, duplicateIds, expired, unrecordedFiles } = await compareWithGallery(records);
-    await inChunks(ports.shell, [...changed.values()], CHANGES_PER_WRITE, (put) =>
+    await forEachChunk(ports.shell, [...changed.values()], CHANGES_PER_WRITE, (put) =>
       ledger.recordChange({ media: { put } }),
     );
-    await inChunks(ports.shell, duplicateIds, CHANGES_PER_WRITE, (remove) =>
+    await forEachChunk(ports.shell, duplicateIds, CHANGES_PER_WRITE, (remove) =>
       ledger.recordChange({ media: { remove } }),
     );
-    await inChunks(ports.shell, expired, CHANGES_PER_WRITE, ledger.removeRecords);
+    await forEachChunk(ports.shell, expired, CHANGES_PER_WRITE, ledger.removeRecords);
     await replayJournal(records, unrecordedFiles);
     // Oldest first, which leaves the newest on the last pages, where start-up looks for them.
     const filesToAdopt = [...unrecordedFiles].sort((a, b) => a.modifiedAt - b.modifiedAt);
-    await inChunks(ports.shell, filesToAdopt, ADOPTIONS_PER_WRITE, async (files) =>
+    await forEachChunk(ports.shell, filesToAdopt, ADOPTIONS_PER_WRITE, async (files) =>
       ledger.recordChange({ media: { put: (await measure(ports, files)).map(adopt) } }),
     );
     hasRun = true;

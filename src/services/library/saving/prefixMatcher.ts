@@ -55,7 +55,7 @@ export function createPrefixMatcher({ ports, catalog }: Records) {
   /** Saved statuses with the name of `item` and another hash, unless known to be unrelated. */
   const getCandidates = (item: StatusItem) =>
     catalog
-      .copiesOfStatus(item.name)
+      .getStatusCopies(item.name)
       .filter((media) => isPresent(media) && media.originHash !== item.originHash)
       .filter((media) => getCachedResult(item, media) !== false);
 

@@ -35,7 +35,7 @@ export function createStatusSaver(context: LibraryContext) {
 
   /** Matches by name, because the hash changes while WhatsApp is writing the file. */
   function isDeleted({ name, originHash }: StatusItem): boolean {
-    const records = [...catalog.withHash(originHash), ...catalog.copiesOfStatus(name)];
+    const records = [...catalog.withHash(originHash), ...catalog.getStatusCopies(name)];
     const isDeletedInGallery = records.some((media) => !isPresent(media));
     return isDeletedInGallery || ledger.isDeletedName(name);
   }
