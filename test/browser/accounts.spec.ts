@@ -1,4 +1,4 @@
-import { STANDARD_FOLDER, statusFolderOf } from '../support/phone';
+import { BUSINESS_FOLDER, STANDARD_FOLDER, statusFolderOf } from '../support/phone';
 import { addStatuses, expectTiles } from './statusGrid';
 import { expect, test, type TestPhone } from './support';
 
@@ -53,6 +53,32 @@ test('one lost grant leaves the other account working', async ({ app, page, phon
   await app.button('Re-grant folder').click();
   await app.pickFolder();
   await expectTiles(app, ['work.jpg', 'home.jpg']);
+});
+
+test('with autosave on, a lost grant of an undisplayed account is shown', async ({
+  app,
+  page,
+  phone,
+}) => {
+  const folders = twoAccounts(phone);
+  phone.controls.revoke(WORK_FOLDER);
+
+  await app.start({ folders, allAccounts: false, autosave: true });
+
+  await expect(page.getByRole('alert')).toContainText('Access to Work was lost');
+});
+
+test('with autosave on, a lost grant of the other edition is shown', async ({
+  app,
+  page,
+  phone,
+}) => {
+  const businessAccount = { uri: phone.grant(BUSINESS_FOLDER), edition: 'business', label: null };
+  phone.controls.revoke(BUSINESS_FOLDER);
+
+  await app.start({ folders: [...twoAccounts(phone), businessAccount], autosave: true });
+
+  await expect(page.getByRole('alert')).toContainText('Access to WhatsApp Business was lost');
 });
 
 test('forgetting an account keeps its saves, and takes the menu away', async ({ app, phone }) => {

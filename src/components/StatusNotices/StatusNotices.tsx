@@ -7,6 +7,7 @@ import {
   useAutosaveProblem,
   useAutosaveSummary,
   useFolderActions,
+  useLostGrant,
 } from '@/hooks/statuses';
 import { styles } from './styles';
 
@@ -15,26 +16,22 @@ export function StatusNotices({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
   const { regrant } = useFolderActions();
   const accounts = useAccounts(useSetting('edition'));
+  const lostGrant = useLostGrant();
   const autosaveProblem = useAutosaveProblem();
   useAutosaveSummary();
 
-  const lost = accounts.find(({ shown, access }) => shown && access === 'lost');
   const unreadable = accounts.some(({ shown, access }) => shown && access === 'failed');
-  if (!lost && !unreadable && !autosaveProblem) return null;
+  if (!lostGrant && !unreadable && !autosaveProblem) return null;
 
   const retry = { label: t('common.retry'), onPress: onRetry };
   return (
     <View style={styles.notices}>
-      {lost && (
+      {lostGrant && (
         <Notice
           icon="folder-open-outline"
-          title={
-            accounts.length > 1
-              ? t('statuses.lost.titleOf', { name: lost.name })
-              : t('statuses.lost.title')
-          }
+          title={lostGrant.title}
           text={t('statuses.lost.text')}
-          action={{ label: t('accounts.regrant'), onPress: () => regrant(lost) }}
+          action={{ label: t('accounts.regrant'), onPress: () => regrant(lostGrant.account) }}
         />
       )}
       {unreadable && (

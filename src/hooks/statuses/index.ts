@@ -3,6 +3,7 @@ export * from './useAccounts';
 export * from './useAge';
 export * from './useAutosave';
 export * from './useFolderActions';
+export * from './useLostGrant';
 export * from './useRefresh';
 export * from './useSaveStatuses';
 export * from './useStatuses';
