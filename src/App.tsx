@@ -13,6 +13,7 @@ import { LookContext } from '@/providers/LookContext';
 import { ServicesContext } from '@/providers/ServicesContext';
 import { TroubleScreen } from '@/screens/Trouble';
 import type { ServiceContainer } from '@/services';
+import { dismissOverlays } from '@/stores/chrome';
 
 function Root() {
   const { language, crashes, chrome } = useApp();
@@ -34,7 +35,7 @@ function Root() {
             <ErrorBoundary
               onError={() => crashes.report('render-failed')}
               // An open sheet may be what threw, and would throw again after Retry.
-              onReset={() => chrome.getState().overlays.forEach(({ settle }) => settle())}
+              onReset={() => dismissOverlays(chrome.getState())}
               fallbackRender={({ resetErrorBoundary }) => (
                 <TroubleScreen during="crash" onRetry={resetErrorBoundary} />
               )}

@@ -15,5 +15,9 @@ export interface ChromeState {
   dockHeight: number;
 }
 
+export function dismissOverlays({ overlays }: ChromeState): void {
+  for (const overlay of overlays) overlay.settle();
+}
+
 export const createChromeState = () =>
   createStore<ChromeState>(() => ({ overlays: [], toast: null, dockHeight: 0 }));

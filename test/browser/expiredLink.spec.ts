@@ -59,6 +59,17 @@ test('dismissing Replace link aborts its check', async ({ app, page, web }) => {
   await expect.poll(() => newFile.requests.every(({ closed }) => closed)).toBe(true);
 });
 
+test('a link shared in closes the open dialog', async ({ app, page, phone, web, linkScreen }) => {
+  const sharedUrl = `${web.origin}/new/trip.mp4`;
+  await app.button('Replace link').click();
+  await page.getByRole('dialog').waitFor();
+
+  phone.controls.shareText(sharedUrl);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(linkScreen.field).toHaveValue(sharedUrl);
+});
+
 test('downloading the same file from a new URL continues the expired job', async ({
   web,
   linkScreen,
