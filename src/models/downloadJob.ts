@@ -4,7 +4,7 @@ import { LINK_PROBLEMS, type RemoteFile } from './link';
 import { sourceSchema } from './media';
 
 /** Why a download failed. Each has its own message. */
-const DOWNLOAD_FAILURES = [
+export const DOWNLOAD_FAILURES = [
   ...LINK_PROBLEMS,
   'link-expired',
   'not-media',

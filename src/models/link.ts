@@ -71,7 +71,8 @@ export interface DownloadOffer {
   file: RemoteFile;
 }
 
-type ProviderRefusal = 'no-provider' | 'provider-silent' | 'provider-refused';
+export const PROVIDER_REFUSALS = ['no-provider', 'provider-silent', 'provider-refused'] as const;
+export type ProviderRefusal = (typeof PROVIDER_REFUSALS)[number];
 
 /** What Check found. */
 export type LinkCheck = { url: string; mime: string | null; size: number | null } & (

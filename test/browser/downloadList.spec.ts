@@ -1,4 +1,4 @@
-import { STALLED_VIDEO, test } from './linkScreen';
+import { HALF_SIZE, STALLED_VIDEO, test, VIDEO_BYTES } from './linkScreen';
 import { expect, sampleBytes } from './support';
 
 test('Downloads lists active jobs in queue order, then failed, then finished', async ({
@@ -38,7 +38,51 @@ test('Link lists only the three downloads that finished last', async ({
   }
 
   video.release();
-  await expect(page.getByTestId('job')).toHaveText([/c\.jpg/, /b\.jpg/, /trip\.mp4/]);
+  await expect(page.getByTestId('job')).toHaveText([/trip\.mp4/, /c\.jpg/, /b\.jpg/]);
+});
+
+test('Link lists a running job above a newer finished one', async ({ page, web, linkScreen }) => {
+  await linkScreen.openScreen();
+  await linkScreen.downloadLink(web.serve('/trip.mp4', STALLED_VIDEO).url);
+  await linkScreen.downloadLink(web.serve('/sea.jpg', { body: sampleBytes('image') }).url);
+
+  await expect(page.getByTestId('job')).toHaveText([/trip\.mp4/, /sea\.jpg.*Done/]);
+});
+
+test('a retry that is due while both slots are busy is shown as queued', async ({
+  page,
+  web,
+  linkScreen,
+}) => {
+  const startTime = Date.now();
+  await linkScreen.openScreen();
+  await page.clock.setFixedTime(startTime);
+  await linkScreen.downloadLink(web.serve('/cut.mp4', { body: VIDEO_BYTES, cutAt: HALF_SIZE }).url);
+  await expect(linkScreen.getJob('cut.mp4')).toContainText('Trying again in 2 s');
+  for (const fileName of ['first.mp4', 'second.mp4']) {
+    await linkScreen.downloadLink(web.serve(`/${fileName}`, STALLED_VIDEO).url);
+    await expect(linkScreen.getJob(fileName)).toContainText('50%');
+  }
+
+  await page.clock.setFixedTime(startTime + 3000);
+
+  await expect(linkScreen.getJob('cut.mp4')).toContainText('Waiting its turn');
+});
+
+test('the history entry of a failed download gives the reason', async ({
+  app,
+  page,
+  web,
+  linkScreen,
+}) => {
+  const file = web.serve('/trip.mp4', { body: VIDEO_BYTES, ranges: 'none', cutAt: HALF_SIZE });
+  await linkScreen.openScreen();
+  await linkScreen.downloadLink(file.url);
+
+  await app.tab('Library').click();
+  await app.button('Storage & History').click();
+
+  await expect(page.getByTestId('history-entry')).toContainText('Connection lost');
 });
 
 test('Download does not move, so a double tap hits no other control', async ({

@@ -35,7 +35,9 @@ test('acceptance 7: a social post is refused and recorded as unavailable', async
   await expect(app.button('Download')).toBeDisabled();
   await app.tab('Library').click();
   await app.button('Storage & History').click();
-  await expect(page.getByTestId('history-entry')).toContainText(/unavailable/i);
+  await expect(page.getByTestId('history-entry')).toContainText(
+    /unavailable.*no approved provider/i,
+  );
   expect(phone.gallery()).toEqual([]);
   expect(requestedUrls).toEqual([]);
 });

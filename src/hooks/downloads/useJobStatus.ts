@@ -4,14 +4,15 @@ import { useNow } from '@/hooks/app';
 import { useFormats } from '@/hooks/language';
 import { getRequiredFreeBytes, type DownloadJob, type JobPhase } from '@/models/downloadJob';
 import { NETWORK_FAILURES } from '@/models/downloadMachine';
-import { isLinkProblem } from '@/models/link';
 import { roundTimeLeft } from '@/models/timeLeft';
+import { useFailureText } from './useFailureText';
 import { useJobMedia, useJobSpeed } from './useJobs';
 
 /** Returns one line on what `job` is doing, or why it is not running. */
 export function useJobStatus(job: DownloadJob, phase: Exclude<JobPhase, 'retrying'>): string {
   const { t } = useTranslation();
   const formats = useFormats();
+  const getFailureText = useFailureText();
   const bytesPerSecond = useJobSpeed(job.id);
   const { gone } = useJobMedia(job);
 
@@ -34,14 +35,11 @@ export function useJobStatus(job: DownloadJob, phase: Exclude<JobPhase, 'retryin
   }
 
   function describeFailure(): string {
-    const { error } = job;
-    // The link passed its check, so an unresolved host is a network failure, not a typing error.
-    if (!error || NETWORK_FAILURES.includes(error)) return t('link.problem.connection-lost');
     const requiredBytes = getRequiredFreeBytes(job);
-    if (error === 'no-space' && requiredBytes !== null) {
+    if (job.error === 'no-space' && requiredBytes !== null) {
       return t('downloads.failure.needsSpace', { size: formats.bytes(requiredBytes) });
     }
-    return isLinkProblem(error) ? t(`link.problem.${error}`) : t(`downloads.failure.${error}`);
+    return getFailureText(job.error ?? 'connection-lost');
   }
 
   if (phase === 'running') return describeSpeed();
@@ -58,10 +56,14 @@ export function useJobStatus(job: DownloadJob, phase: Exclude<JobPhase, 'retryin
 export function useRetryStatus({ retryAt, error }: DownloadJob) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const delayMs = Math.max(SECOND_MS, (retryAt ?? 0) - useNow(SECOND_MS / 4));
+  const delayMs = (retryAt ?? 0) - useNow(SECOND_MS / 4);
   const isNetworkFailure = error !== null && NETWORK_FAILURES.includes(error);
   return {
     cause: t(`downloads.retryCause.${isNetworkFailure ? 'network' : 'server'}`),
-    countdown: t('downloads.phase.retrying', { time: formats.span(delayMs) }),
+    // After `retryAt`, the job stays queued until a download slot is free.
+    countdown:
+      delayMs > 0
+        ? t('downloads.phase.retrying', { time: formats.span(delayMs) })
+        : t('downloads.phase.queued'),
   };
 }

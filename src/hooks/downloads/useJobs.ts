@@ -56,13 +56,14 @@ function selectRecentlyDoneIds({ jobs }: DownloadsState, cutoffTime: number): st
     .map((job) => job.id);
 }
 
-/** Returns the ids of active and failed jobs, and of the last few that finished recently. */
+/** Returns the ids of active and failed jobs, then of the last few that finished recently. */
 export function useCurrentJobIds(): readonly string[] {
   const cutoffTime = useNow(MINUTE_MS) - RECENTLY_DONE_MS;
   const recentlyDoneIds = useDownloads(
     useShallow((state) => selectRecentlyDoneIds(state, cutoffTime)),
   );
-  return useJobIds((job) => !isClosed(job) || recentlyDoneIds.includes(job.id));
+  const openIds = useJobIds((job) => !isClosed(job));
+  return [...openIds, ...recentlyDoneIds];
 }
 
 /** What a job saved. `gone` once the Library is known not to hold it. */

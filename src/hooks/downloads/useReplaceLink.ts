@@ -25,7 +25,7 @@ export function useReplaceLink() {
   /** Returns the error to show under the field, or null to close the prompt. */
   async function submitLink(id: string, text: string, signal: AbortSignal): Promise<string | null> {
     if (!connection.store.getState().online) return t('downloads.offline.title');
-    const check = await links.examine(text, signal);
+    const check = await links.checkLinkText(text, signal);
     if (!check.available) return getRefusalText(check);
 
     const outcome = await downloads.replaceLink(id, check.offer, signal);

@@ -15,7 +15,7 @@ import { createRemote } from './remote';
 import { createRunner } from './runner';
 import { createSpace } from './space';
 import type { DownloadService, ReplaceOutcome } from './types';
-import { recordEnding, recover, tidy } from './upkeep';
+import { recordJobResult, recover, tidy } from './upkeep';
 
 export function createDownloadService(deps: DownloadDeps): DownloadService {
   const { ports, connection } = deps;
@@ -26,7 +26,7 @@ export function createDownloadService(deps: DownloadDeps): DownloadService {
   let starting: Promise<void> | undefined;
 
   function onNewState(job: DownloadJob): void {
-    if (hasEnded(job)) void recordEnding(context, job);
+    if (hasEnded(job)) void recordJobResult(context, job);
     // A run tidies up itself, once its file is closed.
     if (isClosed(job) && !runner.isBusyWith(job.id)) void tidy(context, job.id);
     runner.advanceSoon();

@@ -34,14 +34,20 @@ async function sweep(context: DownloadContext): Promise<void> {
   for (const id of unwanted) await tidy(context, id);
 }
 
-export async function recordEnding({ jobs, history }: DownloadContext, job: EndedJob) {
-  const { id, fileName, source, state, attempts } = job;
-  // The ending is stored first, so that a kill leaves it owed rather than repeated.
+export async function recordJobResult({ jobs, history }: DownloadContext, job: EndedJob) {
+  const { id, fileName, source, state, error, attempts } = job;
+  // The final state is persisted first, so that after a kill the job does not run and record again.
   await jobs.persist();
-  const stored = await history.record({ jobId: id, displayName: fileName, source, result: state });
+  const isStored = await history.record({
+    jobId: id,
+    displayName: fileName,
+    source,
+    result: state,
+    reason: error ?? undefined,
+  });
   const latest = jobs.find(id);
-  const isSameEnding = latest?.state === state && latest.attempts === attempts;
-  if (stored && isSameEnding) jobs.dispatch(id, { type: 'recorded' });
+  const isSameAttempt = latest?.state === state && latest.attempts === attempts;
+  if (isStored && isSameAttempt) jobs.dispatch(id, { type: 'recorded' });
 }
 
 /** The kill may have come just after the entry was written. */
@@ -52,7 +58,7 @@ async function settleHistory(context: DownloadContext, job: EndedJob): Promise<v
     jobId === job.id && result === job.state && at >= (job.endedAt ?? 0);
   const { entries } = history.store.getState();
   if (entries.some(isItsEntry)) jobs.dispatch(job.id, { type: 'recorded' });
-  else await recordEnding(context, job);
+  else await recordJobResult(context, job);
 }
 
 /** Squares the records with the disk and the history, however the app last stopped. */

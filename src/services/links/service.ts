@@ -35,13 +35,19 @@ export function createLinkService({ ports, connection, history, downloads, probe
   /** The field has room for a link, but not for the message around it. */
   const fill = (text: string) => edit(findLink(text) ?? text);
 
-  /** Checks any text, leaving the field alone. */
-  async function examine(text: string, signal?: AbortSignal) {
+  /** Checks `text` without changing `store`, and records a provider's refusal in the history. */
+  async function checkLinkText(text: string, signal?: AbortSignal) {
     const result = await checkText(text, signal);
     if (!result.available && result.kind !== 'invalid' && !signal?.aborted) {
       const source = result.kind;
       const displayName = SOURCES[source].name;
-      await history.record({ jobId: newId(), displayName, source, result: 'unavailable' });
+      await history.record({
+        jobId: newId(),
+        displayName,
+        source,
+        result: 'unavailable',
+        reason: result.reason,
+      });
     }
     return result;
   }
@@ -60,7 +66,7 @@ export function createLinkService({ ports, connection, history, downloads, probe
   return {
     store,
     edit,
-    examine,
+    checkLinkText,
 
     start: (): Unsubscribe =>
       ports.sharing.subscribeToText((text) => {
@@ -82,7 +88,7 @@ export function createLinkService({ ports, connection, history, downloads, probe
       pending = new AbortController();
       const { signal } = pending;
       store.setState({ checking: true, result: null });
-      const result = await examine(text, signal);
+      const result = await checkLinkText(text, signal);
       if (!signal.aborted) store.setState({ checking: false, result });
     },
 
