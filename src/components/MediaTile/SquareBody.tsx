@@ -29,6 +29,9 @@ function Stamp({ icon, text }: { icon?: IconName; text?: string }) {
 export function SquareBody({ file, transient, saved, favourite, durationMs, caption }: TileFacts) {
   const styles = useStyleSheet();
   const formats = useFormats();
+  const isVideo = file.kind === 'video';
+  // Beside the play icon, an age such as "4 min" would read as the video's duration.
+  const captionIcon = isVideo ? 'time-outline' : undefined;
   return (
     <>
       <Thumbnail file={file} transient={transient} />
@@ -43,8 +46,8 @@ export function SquareBody({ file, transient, saved, favourite, durationMs, capt
         </View>
       )}
       <View style={styles.stamps}>
-        {caption ? <Stamp text={caption} /> : null}
-        {file.kind === 'video' && (
+        {caption ? <Stamp icon={captionIcon} text={caption} /> : null}
+        {isVideo && (
           <Stamp icon="play" text={durationMs ? formats.duration(durationMs) : undefined} />
         )}
       </View>
