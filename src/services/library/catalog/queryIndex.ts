@@ -3,13 +3,12 @@ import type { LibraryQuery, LibraryTotals, Tally } from '@/models/library';
 import type { SavedMedia } from '@/models/savedMedia';
 import type { ShellPort } from '@/ports';
 import { forEachChunk } from '../chunks';
-import { collectMatches, createBlockIndex, type Group } from './blockIndex';
+import { collectMatches, type Group } from './blockIndex';
 import { ORDERINGS, type Entry } from './entry';
-import { createSortedList, type Block } from './sortedList';
+import { createSortedList } from './sortedList';
 
 const BLOCKS_PER_CHUNK = 8;
 
-const getBlockIndex = (block: Block) => (block.index ??= createBlockIndex(block.entries));
 const createTally = (): Tally => ({ count: 0, bytes: 0 });
 
 function updateTally(tally: Tally, media: SavedMedia, sign: 1 | -1): void {
@@ -58,7 +57,7 @@ export function createQueryIndex() {
     const searchKey = foldName(query.search).trim();
     const subset = query.favouritesOnly ? 'favourites' : 'all';
     const sections = lists[query.sort].blocks.flatMap(
-      (block) => getBlockIndex(block)[subset][query.tab] ?? [],
+      (block) => block.getIndex()[subset][query.tab] ?? [],
     );
     let matches: SavedMedia[] = [];
     if (searchKey === '') matches = matches.concat(...sections.map(({ records }) => records));
@@ -69,10 +68,10 @@ export function createQueryIndex() {
   /** Indexes the changed blocks in time slices. The next query would do so without yielding. */
   function indexChangedBlocks(shell: ShellPort): Promise<void> {
     const changedBlocks = Object.values(lists).flatMap(({ blocks }) =>
-      blocks.filter((block) => !block.index),
+      blocks.filter((block) => !block.isIndexed()),
     );
     return forEachChunk(shell, changedBlocks, BLOCKS_PER_CHUNK, (blocks) =>
-      blocks.forEach(getBlockIndex),
+      blocks.forEach((block) => block.getIndex()),
     );
   }
 

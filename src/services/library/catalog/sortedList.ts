@@ -1,33 +1,49 @@
-import type { BlockIndex } from './blockIndex';
+import { createBlockIndex, type BlockIndex } from './blockIndex';
 import type { Entry, Ordering } from './entry';
 
 const MAX_BLOCK_LENGTH = 128;
 
-interface RankedEntries {
-  entries: Entry[];
-  /** Each entry's rank, so that a binary search need not dereference the entries. */
-  ranks: number[];
-}
+/** `entries` is sorted only on a split or a read. An append misses the CPU cache less than a search. */
+function createBlock(entries: Entry[], compare: Ordering['compare']) {
+  let index: BlockIndex | null = null;
+  return {
+    isFull: () => entries.length >= MAX_BLOCK_LENGTH,
+    isIndexed: () => index !== null,
+    getIndex: () => (index ??= createBlockIndex(entries.sort(compare))),
 
-export interface Block extends RankedEntries {
-  /** Null from a change to the block until it is indexed again. */
-  index: BlockIndex | null;
+    addEntry(entry: Entry): void {
+      entries.push(entry);
+      index = null;
+    },
+
+    removeEntry(entry: Entry): void {
+      entries.splice(entries.indexOf(entry), 1);
+      index = null;
+    },
+
+    removeUpperHalf() {
+      const upperHalf = entries.sort(compare).splice(MAX_BLOCK_LENGTH / 2);
+      index = null;
+      return { upperHalf, upperBound: entries[entries.length - 1]! };
+    },
+  };
 }
 
 /** A sorted list in short blocks, so that a change touches only one of them. */
 export function createSortedList({ compare, getRank }: Ordering) {
-  const blocks: Block[] = [{ entries: [], ranks: [], index: null }];
-  // The inclusive upper bound of each block but the last.
-  const upperBounds: RankedEntries = { entries: [], ranks: [] };
+  const blocks = [createBlock([], compare)];
+  // The inclusive upper bound of each block but the last, and the rank of each bound.
+  const upperBounds: Entry[] = [];
+  const boundRanks: number[] = [];
 
-  /** The index of the first of `entries` that does not sort before `entry`. */
-  function findIndex({ entries, ranks }: RankedEntries, entry: Entry, rank: number): number {
+  function findBlockNumber(entry: Entry): number {
+    const rank = getRank(entry);
     let low = 0;
-    let high = ranks.length;
+    let high = boundRanks.length;
     while (low < high) {
       const middle = (low + high) >>> 1;
-      const middleRank = ranks[middle]!;
-      if (middleRank < rank || (middleRank === rank && compare(entries[middle]!, entry) < 0)) {
+      const boundRank = boundRanks[middle]!;
+      if (boundRank < rank || (boundRank === rank && compare(upperBounds[middle]!, entry) < 0)) {
         low = middle + 1;
       } else {
         high = middle;
@@ -36,35 +52,21 @@ export function createSortedList({ compare, getRank }: Ordering) {
     return low;
   }
 
-  function insertAt(target: RankedEntries, index: number, entry: Entry, rank: number): void {
-    target.entries.splice(index, 0, entry);
-    target.ranks.splice(index, 0, rank);
-  }
-
-  const removeRange = (target: RankedEntries, index: number, count: number): RankedEntries => ({
-    entries: target.entries.splice(index, count),
-    ranks: target.ranks.splice(index, count),
-  });
-
   function insertEntry(entry: Entry): void {
-    const rank = getRank(entry);
-    const blockNumber = findIndex(upperBounds, entry, rank);
+    const blockNumber = findBlockNumber(entry);
     const block = blocks[blockNumber]!;
-    insertAt(block, findIndex(block, entry, rank), entry, rank);
-    block.index = null;
-    if (block.entries.length < MAX_BLOCK_LENGTH) return;
-    const half = MAX_BLOCK_LENGTH / 2;
-    blocks.splice(blockNumber + 1, 0, { ...removeRange(block, half, half), index: null });
-    insertAt(upperBounds, blockNumber, block.entries[half - 1]!, block.ranks[half - 1]!);
+    block.addEntry(entry);
+    if (!block.isFull()) return;
+    const { upperHalf, upperBound } = block.removeUpperHalf();
+    blocks.splice(blockNumber + 1, 0, createBlock(upperHalf, compare));
+    upperBounds.splice(blockNumber, 0, upperBound);
+    boundRanks.splice(blockNumber, 0, getRank(upperBound));
   }
 
   /** `entry` must be in the list. */
   function removeEntry(entry: Entry): void {
-    const rank = getRank(entry);
-    const block = blocks[findIndex(upperBounds, entry, rank)]!;
-    removeRange(block, findIndex(block, entry, rank), 1);
-    block.index = null;
+    blocks[findBlockNumber(entry)]!.removeEntry(entry);
   }
 
-  return { blocks: blocks as readonly Block[], insertEntry, removeEntry };
+  return { blocks, insertEntry, removeEntry };
 }
