@@ -4,10 +4,12 @@ const LOOPBACK_URL_PATTERN = /^https?:\/\/(127\.0\.0\.1|localhost)(:\d+)?(\/|$)/
 
 /** Calls `onRequest` before each request of the network ports. If it throws, the request rejects. */
 function interceptRequests({ http, transfer }: Ports, onRequest: (url: string) => void) {
-  const wrapMethod = (sendRequest) => async (request: HttpRequest) => {
-    onRequest(request.url);
-    return sendRequest(request);
-  };
+  const wrapMethod =
+    <Request extends HttpRequest, Result>(sendRequest: (request: Request) => Promise<Result>) =>
+    async (request: Request) => {
+      onRequest(request.url);
+      return sendRequest(request);
+    };
   http.headers = wrapMethod(http.headers);
   http.range = wrapMethod(http.range);
   transfer.run = wrapMethod(transfer.run);
