@@ -1,8 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support';
-import { createScenarioContext } from './scenarioContext';
-import { SCENARIOS } from './scenarios';
+import { testEachScenario } from './scenarios';
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   // Legacy mode opens no second page, which only cross-origin frames need.
@@ -16,24 +15,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`${colorScheme} theme`, () => {
     test.use({ colorScheme });
 
-    for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
-      test(`axe finds no serious or critical violation: ${scenarioName}`, async ({
-        app,
-        page,
-        phone,
-        web,
-      }) => {
-        test.slow();
-        const context = await createScenarioContext(
-          { app, page, phone, web },
-          'en',
-          async (stateName) => {
-            expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
-          },
-        );
-        await runScenario(context);
-      });
-    }
+    testEachScenario('axe finds no serious or critical violation', 'en', findSeriousViolations);
   });
 }
 

@@ -2,8 +2,7 @@ import arabic from '@/locales/ar.json';
 import { expect, test } from '../support';
 import { emulateFontScale } from './fontScale';
 import { findClippedText, findSmallTargets } from './layoutChecks';
-import { createScenarioContext } from './scenarioContext';
-import { SCENARIOS } from './scenarios';
+import { testEachScenario } from './scenarios';
 
 const MIN_TARGET_SIZE = 48;
 
@@ -17,46 +16,19 @@ for (const { title, language, width, fontScale } of CONFIGURATIONS) {
   test.describe(title, () => {
     test.use({ viewport: { width, height: 640 } });
 
-    for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
-      test(`no text overflows or is clipped: ${scenarioName}`, async ({
-        app,
-        page,
-        phone,
-        web,
-      }) => {
-        test.slow();
-        if (fontScale !== 1) await emulateFontScale(page, fontScale);
-        const context = await createScenarioContext(
-          { app, page, phone, web },
-          language,
-          async (stateName) => {
-            expect.soft(await page.evaluate(findClippedText), stateName).toEqual([]);
-          },
-        );
-        await runScenario(context);
-      });
-    }
+    test.beforeEach(async ({ page }) => {
+      if (fontScale !== 1) await emulateFontScale(page, fontScale);
+    });
+
+    testEachScenario('no text overflows or is clipped', language, (page) =>
+      page.evaluate(findClippedText),
+    );
   });
 }
 
-for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
-  test(`every touch target is at least 48 dp: ${scenarioName}`, async ({
-    app,
-    page,
-    phone,
-    web,
-  }) => {
-    test.slow();
-    const context = await createScenarioContext(
-      { app, page, phone, web },
-      'en',
-      async (stateName) => {
-        expect.soft(await page.evaluate(findSmallTargets, MIN_TARGET_SIZE), stateName).toEqual([]);
-      },
-    );
-    await runScenario(context);
-  });
-}
+testEachScenario('every touch target is at least 48 dp', 'en', (page) =>
+  page.evaluate(findSmallTargets, MIN_TARGET_SIZE),
+);
 
 test('in Arabic the rename dialog shows the extension after the name', async ({
   app,
